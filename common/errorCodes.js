@@ -1,0 +1,32 @@
+/** Each error that the backend can answer: its HTTP status and the words that a person sees. */
+export const ERROR_CODES = Object.freeze({
+  bad_request: [400, "The request is malformed"],
+  session_invalid: [401, "The backend no longer knows this sign-in"],
+  auth_failed: [401, "Authentication failed"],
+  microsoft_no_passwords: [
+    401,
+    "Microsoft accepts no passwords for Outlook.com and Microsoft 365 mail, so this app cannot connect to it",
+  ],
+  host_blocked: [403, "This mail server is on a private network that the backend may not reach"],
+  not_found: [404, "No such route"],
+  folder_missing: [404, "The folder is no longer on the server"],
+  message_missing: [404, "The message is no longer on the server"],
+  folder_renumbered: [409, "The server has renumbered this folder"],
+  maybe_sent: [409, "The server went silent, so the message may have been sent"],
+  too_large: [413, "Too large"],
+  no_thumbnail: [415, "This file has no thumbnail"],
+  recipients_refused: [422, "The server refused every recipient"],
+  rate_limited: [429, "Too many attempts. Try again in a minute"],
+  internal: [500, "The backend failed"],
+  host_unreachable: [502, "Host unreachable"],
+  certificate_untrusted: [502, "The server's certificate is not trusted"],
+  tls_failed: [502, "No secure connection could be made. Check the port and the security setting"],
+  login_unsupported: [502, "The server offers no password login on this connection"],
+  server_refused: [502, "The mail server refused the request"],
+  temporarily_refused: [503, "The mail server is busy. Try again later"],
+  mailbox_not_connected: [
+    503,
+    "Exchange accepted the login but did not open the mailbox. Check that IMAP is on for it and that the username is its primary one",
+  ],
+  timeout: [504, "The server took too long to answer"],
+});
