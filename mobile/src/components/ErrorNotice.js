@@ -1,0 +1,14 @@
+import { CircleAlert } from "lucide-react-native";
+import { t } from "../i18n";
+import Callout from "./Callout";
+import TextButton from "./TextButton";
+
+/** One of the mail client's errors, with the server's own text beneath. Nothing when there is no error. */
+const ErrorNotice = ({ error, onRetry }) =>
+  error ? (
+    <Callout icon={CircleAlert} tone="error" message={error.message} detail={error.detail}>
+      {onRetry && <TextButton label={t("common.retry")} onPress={() => onRetry()} />}
+    </Callout>
+  ) : null;
+
+export default ErrorNotice;

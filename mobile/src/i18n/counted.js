@@ -1,0 +1,3 @@
+/** "1 person", "1,204 people". */
+export const counted = (count, one, many = `${one}s`) =>
+  `${count.toLocaleString("en")} ${count === 1 ? one : many}`;

@@ -1,0 +1,2 @@
+export const apiUrl = () =>
+  process.env.EXPO_PUBLIC_API_URL?.trim().replace(/\/+$/, "") || window.location.origin;
