@@ -1,4 +1,4 @@
-const counted = (count, noun) => `${count.toLocaleString("en")} ${noun}${count === 1 ? "" : "s"}`;
+import { counted } from "../counted";
 
 export default {
   "person.messages": "Messages",
@@ -12,7 +12,7 @@ export default {
 
   "reading.loading": "Loading",
   "reading.noSubject": "(no subject)",
-  "reading.unknownSender": "Unknown sender",
+  "common.unknownSender": "Unknown sender",
   "reading.messageCount": ({ count }) => counted(count, "message"),
   "reading.unreadCount": "{count} unread",
   "reading.unread": "Unread",
@@ -33,6 +33,7 @@ export default {
   "conversation.to": "To",
   "conversation.cc": "Cc",
   "conversation.bcc": "Bcc",
+  "conversation.allRecipients": "Show all recipients",
   "conversation.inTrash": "In Trash",
   "conversation.body": "Message body",
   "conversation.emptyBody": "This message has no text.",

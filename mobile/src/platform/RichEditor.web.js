@@ -1,0 +1,73 @@
+import { useEffect, useImperativeHandle, useRef, useState } from "react";
+import tokens from "../theme/tokens.json";
+
+const COMMANDS = {
+  bold: "bold",
+  italic: "italic",
+  underline: "underline",
+  unorderedList: "insertUnorderedList",
+};
+
+const TEXT_STYLE = {
+  font: "16px/1.45 system-ui, sans-serif",
+  padding: "12px 16px",
+  overflowWrap: "anywhere",
+};
+
+const insertAsText = (event, data) => {
+  event.preventDefault();
+  document.execCommand("insertText", false, data.getData("text/plain"));
+};
+
+/** The browser's editable element, which is also what the phone's editor wraps. */
+const RichEditor = ({ ref, initialHtml, label, placeholder, minHeight, autoFocus, onChange, onFormats }) => {
+  const field = useRef(null);
+  const [content] = useState({ __html: initialHtml });
+  const [isBlank, setIsBlank] = useState(!initialHtml);
+
+  const reportFormats = () =>
+    onFormats(Object.keys(COMMANDS).filter((name) => document.queryCommandState(COMMANDS[name])));
+
+  useImperativeHandle(ref, () => ({
+    format: (name) => {
+      field.current.focus();
+      document.execCommand(COMMANDS[name]);
+      reportFormats();
+    },
+  }));
+
+  useEffect(() => {
+    if (autoFocus) field.current.focus();
+  }, [autoFocus]);
+
+  const onInput = () => {
+    const html = field.current.innerHTML.replace(/^<br>$/, "");
+    setIsBlank(!html);
+    onChange(html);
+  };
+
+  return (
+    <div style={{ position: "relative" }}>
+      {isBlank && (
+        <div aria-hidden style={{ ...TEXT_STYLE, position: "absolute", color: tokens.quiet }}>
+          {placeholder}
+        </div>
+      )}
+      <div
+        ref={field}
+        role="textbox"
+        aria-multiline
+        aria-label={label}
+        contentEditable
+        dangerouslySetInnerHTML={content}
+        onInput={onInput}
+        onSelect={reportFormats}
+        onPaste={(event) => insertAsText(event, event.clipboardData)}
+        onDrop={(event) => insertAsText(event, event.dataTransfer)}
+        style={{ ...TEXT_STYLE, position: "relative", minHeight, outline: 0, color: tokens.strong }}
+      />
+    </div>
+  );
+};
+
+export default RichEditor;

@@ -1,0 +1,62 @@
+import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+import { LayoutGrid, List, MessagesSquare } from "lucide-react-native";
+import { Text } from "react-native";
+import { t } from "../../i18n";
+import tokens from "../../theme/tokens.json";
+import AttachmentGridTab from "./AttachmentGridTab";
+import AttachmentListTab from "./AttachmentListTab";
+import MessagesTab from "./MessagesTab";
+
+const Tab = createBottomTabNavigator();
+
+const TABS = [
+  { name: "Messages", component: MessagesTab, label: "person.messages", Icon: MessagesSquare },
+  { name: "AttachmentList", component: AttachmentListTab, label: "person.list", Icon: List },
+  { name: "AttachmentGrid", component: AttachmentGridTab, label: "person.grid", Icon: LayoutGrid },
+];
+
+const SCREEN_OPTIONS = {
+  headerShown: false,
+  sceneStyle: { backgroundColor: tokens.background },
+  tabBarActiveTintColor: tokens.accent,
+  tabBarInactiveTintColor: tokens.normal,
+  tabBarLabelPosition: "below-icon",
+  tabBarLabel: ({ color, children }) => (
+    <Text numberOfLines={1} adjustsFontSizeToFit style={{ color, fontSize: 11, fontWeight: "600" }}>
+      {children}
+    </Text>
+  ),
+  tabBarStyle: {
+    position: "absolute",
+    height: 66,
+    marginHorizontal: 8,
+    paddingTop: 6,
+    borderTopWidth: 0,
+    borderTopLeftRadius: 24,
+    borderTopRightRadius: 24,
+    backgroundColor: tokens.tabBar,
+  },
+};
+
+/** The screen around the tabs already keeps clear of the home bar. */
+const NO_INSETS = { bottom: 0, left: 0, right: 0 };
+
+const PersonTabs = ({ personId }) => (
+  <Tab.Navigator backBehavior="none" safeAreaInsets={NO_INSETS} screenOptions={SCREEN_OPTIONS}>
+    {TABS.map(({ name, component, label, Icon }) => (
+      <Tab.Screen
+        key={name}
+        name={name}
+        component={component}
+        initialParams={{ personId }}
+        options={{
+          title: t(label),
+          tabBarAccessibilityLabel: t(label),
+          tabBarIcon: ({ color }) => <Icon size={22} color={color} />,
+        }}
+      />
+    ))}
+  </Tab.Navigator>
+);
+
+export default PersonTabs;
