@@ -10,6 +10,11 @@ export class ApiError extends Error {
     this.extra = extra;
   }
 
+  /** The same error, saying whether IMAP or SMTP gave it. */
+  from(service) {
+    return new ApiError(this.code, { ...this.extra, service });
+  }
+
   toJSON() {
     return { ...this.extra, code: this.code, message: this.message };
   }

@@ -1,0 +1,16 @@
+import pino from "pino";
+
+/** An error's message and fields can quote an address, a subject or a command, so only its kind and origin are kept. */
+const describeError = (error) => ({
+  type: error?.name,
+  code: error?.code,
+  frames: String(error?.stack ?? "")
+    .replace(error?.message, "")
+    .split("\n")
+    .filter((line) => line.startsWith("    at "))
+    .map((line) => line.trim()),
+});
+
+/** Log an error as `log.error({ err }, "what failed")`. */
+export const createLog = ({ level, stream = process.stderr }) =>
+  pino({ level, base: null, serializers: { err: describeError } }, stream);
