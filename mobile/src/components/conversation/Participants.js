@@ -11,7 +11,7 @@ const Participants = ({ participants, onOpen }) => (
     role="group"
     aria-label={t("conversation.participants")}
     data={participants}
-    keyExtractor={({ personId }) => String(personId)}
+    keyExtractor={({ email }) => email}
     showsHorizontalScrollIndicator={false}
     style={{ flexGrow: 0, flexShrink: 0 }}
     contentContainerStyle={{ gap: 8, paddingHorizontal: 12, paddingBottom: 10 }}
@@ -19,6 +19,7 @@ const Participants = ({ participants, onOpen }) => (
       <TouchableRipple
         role="button"
         aria-label={item.isMe ? t("conversation.me") : nameOf(item)}
+        disabled={item.personId === null}
         borderless
         style={{ borderRadius: 22 }}
         onPress={() => onOpen(item.personId)}

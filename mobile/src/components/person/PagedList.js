@@ -1,4 +1,4 @@
-import { useMemo } from "react";
+import { useEffect, useMemo, useState } from "react";
 import { FlatList } from "react-native";
 import EmptyState from "../EmptyState";
 import LoadState from "../LoadState";
@@ -11,6 +11,14 @@ const PagedList = ({ query, empty, ...listProps }) => {
   const { currentData, error, isFetching, hasNextPage, fetchNextPage, refetch } = query;
   const rows = useMemo(() => currentData?.pages.flatMap((page) => page.rows), [currentData]);
 
+  // The list reports its end only once, and a request made during a refresh would be dropped.
+  const pageCount = currentData?.pages.length ?? 0;
+  const [wantedPages, setWantedPages] = useState(1);
+  const needsPage = hasNextPage && pageCount < wantedPages && !isFetching && !error;
+  useEffect(() => {
+    if (needsPage) fetchNextPage();
+  }, [needsPage, pageCount, fetchNextPage]);
+
   const pending = <LoadState error={error} onRetry={refetch} />;
   if (!rows) return pending;
   if (rows.length === 0) return <EmptyState {...empty} />;
@@ -19,8 +27,7 @@ const PagedList = ({ query, empty, ...listProps }) => {
     <FlatList
       data={rows}
       windowSize={7}
-      // Absent during a refresh, which would swallow the request; the list calls it again once it is back.
-      onEndReached={hasNextPage && !isFetching && !error ? () => fetchNextPage() : undefined}
+      onEndReached={() => setWantedPages(pageCount + 1)}
       onEndReachedThreshold={1}
       ListFooterComponent={error || hasNextPage ? pending : null}
       contentContainerStyle={{ paddingBottom: TAB_BAR_CLEARANCE }}

@@ -55,13 +55,14 @@ const ZoomImage = ({ uri, label, onError }) => {
   return (
     <GestureDetector gesture={Gesture.Race(doubleTap, Gesture.Simultaneous(pinch, drag))}>
       <View collapsable={false} onLayout={onLayout} style={{ flex: 1, overflow: "hidden" }}>
-        <Animated.View style={[{ flex: 1 }, placement]}>
+        <Animated.View testID="zoomed" style={[{ flex: 1 }, placement]}>
           <Image
             source={{ uri }}
             accessible
             accessibilityLabel={label}
             resizeMode="contain"
             // Android would otherwise decode at the size of the screen, which blurs when zoomed.
+            resizeMethod="resize"
             resizeMultiplier={2}
             onError={onError}
             style={{ flex: 1 }}

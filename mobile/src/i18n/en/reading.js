@@ -12,7 +12,6 @@ export default {
 
   "reading.loading": "Loading",
   "reading.noSubject": "(no subject)",
-  "common.unknownSender": "Unknown sender",
   "reading.messageCount": ({ count }) => counted(count, "message"),
   "reading.unreadCount": "{count} unread",
   "reading.unread": "Unread",

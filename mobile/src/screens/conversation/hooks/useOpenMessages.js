@@ -1,4 +1,4 @@
-import { useCallback, useState } from "react";
+import { useCallback, useMemo, useState } from "react";
 
 /** Folded messages kept above the first open one, few enough that it starts on screen. */
 const LEAD_IN = 2;
@@ -44,5 +44,7 @@ export const useOpenMessages = (messages) => {
   );
   const showEarlier = () => setState({ ...state, since: messages[Math.max(0, earlier - EARLIER_STEP)].date });
 
-  return { listed: messages.slice(earlier), earlier, showEarlier, open: state.open, toggle };
+  const listed = useMemo(() => messages.slice(earlier), [messages, earlier]);
+
+  return { listed, earlier, showEarlier, open: state.open, toggle };
 };
