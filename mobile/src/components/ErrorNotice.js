@@ -4,10 +4,10 @@ import Callout from "./Callout";
 import TextButton from "./TextButton";
 
 /** One of the mail client's errors, with the server's own text beneath. Nothing when there is no error. */
-const ErrorNotice = ({ error, onRetry }) =>
+const ErrorNotice = ({ error, onRetry, retryLabel = t("common.retry") }) =>
   error ? (
     <Callout icon={CircleAlert} tone="error" message={error.message} detail={error.detail}>
-      {onRetry && <TextButton label={t("common.retry")} onPress={() => onRetry()} />}
+      {onRetry && <TextButton label={retryLabel} onPress={() => onRetry()} />}
     </Callout>
   ) : null;
 

@@ -3,6 +3,8 @@ import { accountApi } from "../endpoints/accountEndpoints";
 
 const NO_FILTERS = { unread: false, starred: false, attachments: false, addressBook: false };
 
+const usesContacts = (state) => state.readContacts && state.contactsPermission === "granted";
+
 /** A scope whose folder is gone widens to its account, and one whose account is gone to all accounts. */
 const dropMissingScope = (state, { payload: accounts }) => {
   const { accountId, folderId } = state.scope;
@@ -18,9 +20,9 @@ export const settingsSlice = createSlice({
     scope: {},
     filters: NO_FILTERS,
     syncIntervalMin: 15,
-    // What the system allows (unknown, granted or denied), and whether the user wants it used.
+    // What the system allows (unknown, granted or denied), and the user's own switch.
     contactsPermission: "unknown",
-    readContacts: false,
+    readContacts: true,
   },
   reducers: {
     scopeChosen: (state, { payload }) => {
@@ -48,11 +50,10 @@ export const settingsSlice = createSlice({
     selectFilters: (state) => state.filters,
     selectSyncInterval: (state) => state.syncIntervalMin,
     selectContactsPermission: (state) => state.contactsPermission,
-    selectUsesContacts: (state) => usesContacts(state),
+    selectReadContacts: (state) => state.readContacts,
+    selectUsesContacts: usesContacts,
   },
 });
-
-const usesContacts = (state) => state.readContacts && state.contactsPermission === "granted";
 
 export const { scopeChosen, filterToggled, filtersCleared, syncIntervalChosen, contactsChanged } =
   settingsSlice.actions;
@@ -61,5 +62,6 @@ export const {
   selectFilters,
   selectSyncInterval,
   selectContactsPermission,
+  selectReadContacts,
   selectUsesContacts,
 } = settingsSlice.selectors;

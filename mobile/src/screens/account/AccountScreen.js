@@ -1,0 +1,95 @@
+import { AtSign, Info, LockKeyhole, MailPlus, UserRound } from "lucide-react-native";
+import { useEffect, useRef, useState } from "react";
+import { useFormContext } from "react-hook-form";
+import AdvancedPanel from "../../components/account/AdvancedPanel";
+import ServerSummary from "../../components/account/ServerSummary";
+import Callout from "../../components/Callout";
+import ErrorNotice from "../../components/ErrorNotice";
+import FormField from "../../components/FormField";
+import FormScreen from "../../components/FormScreen";
+import Hero from "../../components/Hero";
+import MainButton from "../../components/MainButton";
+import { t } from "../../i18n";
+import { EMAIL, passwordRules, SHORT_TEXT } from "../../utils/fieldRules";
+import { useConnect } from "./hooks/useConnect";
+import { useDiscovery } from "./hooks/useDiscovery";
+
+/** Add Account, or with `account` the same form for editing it. */
+const AccountScreen = ({ account }) => {
+  const { setFocus } = useFormContext();
+  const [isAdvancedOpen, setAdvancedOpen] = useState(Boolean(account));
+  const discovery = useDiscovery(!account);
+  const { connect, isBusy, failure, needsCheck } = useConnect({
+    account,
+    discovery,
+    openAdvanced: () => setAdvancedOpen(true),
+  });
+  const { provider } = discovery;
+
+  const scroller = useRef(null);
+  useEffect(() => {
+    if (failure || needsCheck) requestAnimationFrame(() => scroller.current?.scrollToEnd());
+  }, [failure, needsCheck]);
+
+  return (
+    <FormScreen title={account && t("account.edit")} subtitle={account?.email} scrollRef={scroller}>
+      {!account && <Hero icon={MailPlus} size={64} title={t("account.add")} line={t("account.addHint")} />}
+      <FormField
+        name="email"
+        label={t("field.email")}
+        icon={AtSign}
+        rules={EMAIL}
+        inputMode="email"
+        autoComplete="email"
+        placeholder={t("field.emailExample")}
+        enterKeyHint="next"
+        onBlur={discovery.lookUpNow}
+        onSubmitEditing={() => setFocus("displayName")}
+      />
+      {Boolean(provider?.notice) && failure?.message !== provider.notice && (
+        <Callout
+          icon={Info}
+          tone={provider.unsupported ? "error" : "accent"}
+          message={provider.name}
+          detail={provider.notice}
+        />
+      )}
+      <FormField
+        name="displayName"
+        label={t("field.displayName")}
+        icon={UserRound}
+        rules={SHORT_TEXT}
+        autoCapitalize="words"
+        autoComplete="name"
+        placeholder={t("field.displayNameExample")}
+        enterKeyHint="next"
+        onSubmitEditing={() => setFocus("password")}
+      />
+      <FormField
+        name="password"
+        label={t("field.password")}
+        icon={LockKeyhole}
+        rules={passwordRules(!account)}
+        secret
+        hint={account && t("field.passwordKept")}
+        autoComplete={account ? "off" : "current-password"}
+        enterKeyHint="go"
+        onSubmitEditing={() => connect()}
+      />
+      <AdvancedPanel isOpen={isAdvancedOpen} onToggle={() => setAdvancedOpen(!isAdvancedOpen)} />
+      <ServerSummary discovery={discovery} needsCheck={needsCheck} />
+      <ErrorNotice
+        error={failure}
+        retryLabel={t(account ? "account.saveReadOnly" : "account.addReadOnly")}
+        onRetry={failure?.service === "smtp" && (() => connect({ readOnly: true }))}
+      />
+      <MainButton
+        label={t(account ? "common.save" : "account.connect")}
+        loading={isBusy}
+        onPress={() => connect()}
+      />
+    </FormScreen>
+  );
+};
+
+export default AccountScreen;

@@ -1,0 +1,3 @@
+export const isInScope = (account, scope) => !scope.accountId || scope.accountId === account.id;
+
+export const scopeKey = ({ inboxes, accountId, folderId }) => JSON.stringify([inboxes, accountId, folderId]);
