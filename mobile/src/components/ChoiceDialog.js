@@ -7,10 +7,12 @@ import TextButton from "./TextButton";
 
 /** An option is `{ key, label, selected, icon?, indented?, spokenLabel? }`; `onChoose` gets its key. */
 const ChoiceDialog = ({ title, options, onChoose, onDismiss }) => {
+  // With no `selected` at all, the options are actions.
+  const isChoice = options.some(({ selected }) => selected !== undefined);
   const renderOption = ({ item: { key, label, spokenLabel, selected, indented, icon: Icon } }) => (
     <Pressable
-      role="radio"
-      aria-checked={Boolean(selected)}
+      role={isChoice ? "radio" : "button"}
+      aria-checked={isChoice ? Boolean(selected) : undefined}
       aria-label={spokenLabel ?? label}
       onPress={() => onChoose(key)}
       className={`min-h-12 flex-row items-center gap-3 py-2 pr-6 active:bg-border ${indented ? "pl-12" : "pl-6"}`}
@@ -29,7 +31,12 @@ const ChoiceDialog = ({ title, options, onChoose, onDismiss }) => {
       onDismiss={onDismiss}
       actions={<TextButton label={t("common.cancel")} tone="normal" onPress={onDismiss} />}
     >
-      <FlatList role="radiogroup" data={options} initialNumToRender={20} renderItem={renderOption} />
+      <FlatList
+        role={isChoice ? "radiogroup" : undefined}
+        data={options}
+        initialNumToRender={20}
+        renderItem={renderOption}
+      />
     </AppDialog>
   );
 };

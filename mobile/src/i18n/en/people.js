@@ -42,8 +42,11 @@ export default {
   "swipe.archived": ({ count }) => (count ? `Archived ${counted(count, "message")}` : "Nothing to archive"),
 
   "banner.offline": "You're offline. Showing saved mail.",
-  "banner.accountOffline": "{emails} is offline. Showing saved mail.",
-  "banner.accountsOffline": "{emails} are offline. Showing saved mail.",
+  "banner.accountsOffline": ({ emails }) =>
+    `${emails.join(", ")} ${emails.length > 1 ? "are" : "is"} offline. Showing saved mail.`,
+  "banner.edit": "Edit",
+  "banner.passwordFor": "Enter the password or app password for {email} on {imapHost}.",
+  "banner.checking": "Checking…",
   "banner.updatePassword": "Update password",
   "banner.reviewCertificate": "Review certificate",
 };

@@ -83,11 +83,13 @@ const IdentityScreen = ({ accountId, accountEmail, identity }) => {
       )}
       <ErrorNotice error={failure} />
       {passed === "test" && <Callout icon={CircleCheck} message={t("identity.testPassed")} />}
-      <TextButton
-        label={t(running === "test" ? "identity.testing" : "identity.test")}
-        disabled={isBusy}
-        onPress={test}
-      />
+      {isCustom && (
+        <TextButton
+          label={t(running === "test" ? "identity.testing" : "identity.test")}
+          disabled={isBusy}
+          onPress={test}
+        />
+      )}
       <MainButton
         label={t("common.save")}
         loading={running === "save"}

@@ -17,7 +17,7 @@ import { useMailClient } from "../../hooks/useMailClient";
 import { t } from "../../i18n";
 import { useGetAccountsQuery } from "../../redux/endpoints/accountEndpoints";
 import { isInScope } from "../../utils/scopes";
-import ComposeSheet from "../compose/ComposeSheet";
+import { useComposer } from "../compose/hooks/useComposer";
 import { usePeople } from "./hooks/usePeople";
 import { usePeopleView } from "./hooks/usePeopleView";
 import { useRowActions } from "./hooks/useRowActions";
@@ -32,7 +32,7 @@ const PeopleScreen = ({ navigation }) => {
   const { rows, isCurrent, error, retry, hasMore, loadMore } = usePeople(view);
   const onAction = useRowActions(view);
   const onOpen = useCallback((personId) => navigation.navigate("Person", { personId }), [navigation]);
-  const [composeRequest, setComposeRequest] = useState(null);
+  const composer = useComposer();
   const [isRefreshing, setRefreshing] = useState(false);
   const { awaitsMail } = useGetAccountsQuery(undefined, {
     selectFromResult: ({ data }) => ({
@@ -85,10 +85,10 @@ const PeopleScreen = ({ navigation }) => {
           icon={composeIcon}
           accessibilityLabel={t("people.compose")}
           style={FAB_PLACE}
-          onPress={() => setComposeRequest({ mode: "new", accountId: view.scope.accountId })}
+          onPress={() => composer.open({ mode: "new", accountId: view.scope.accountId })}
         />
       </Screen>
-      {composeRequest && <ComposeSheet request={composeRequest} onClose={() => setComposeRequest(null)} />}
+      {composer.sheet}
     </>
   );
 };
