@@ -43,7 +43,7 @@ export const createUser = ({ dir, port, doveadm, opened }, { email, password, fo
   [maildir, ...folders.map((name) => join(maildir, `.${name}`))].forEach(makeMaildir);
 
   const storePassword = (value) =>
-    writeFileSync(join(dir, "logins", id), JSON.stringify({ password: value, nodelay: "y" }));
+    writeFileSync(join(dir, "logins", id), JSON.stringify({ password: value }));
   storePassword(password);
 
   const user = {

@@ -1,0 +1,83 @@
+import { Parser } from "htmlparser2";
+import libmime from "libmime";
+import { LIMITS } from "../../../../common/limits.js";
+import { decodeText, oneLine } from "./text.js";
+import { decodeTransfer } from "./transferEncoding.js";
+
+const HIDDEN_TAGS = new Set(["style", "script", "title", "template", "xml", "svg"]);
+const INLINE_TAGS = new Set("a abbr b big code em font i mark s small span strong sub sup u wbr".split(" "));
+const QUOTE_CLASS = /gmail_quote|yahoo_quoted|moz-cite-prefix/;
+// Far more than a snippet, since much of it may be white space.
+const PLENTY = 8 * LIMITS.snippetLength;
+
+/** The text of a part, from all its bytes or the first of them. */
+export const partText = (part, bytes, isWhole) => {
+  const text = decodeText(decodeTransfer(bytes, part.encoding), part.charset);
+  // The last few characters may be what is left of a cut character or escape.
+  return isWhole ? text : text.slice(0, -5);
+};
+
+const splitPlain = (text) => {
+  const lines = text.split("\n").filter((line) => line.trim());
+  const isQuote = (line = "") => /^\s*>/.test(line);
+  // "On Monday, Ada <ada@one.test> wrote:" belongs to the quote that it opens.
+  const opensQuote = (line, index) =>
+    isQuote(lines[index + 1]) && /[\d@].*:$|wrote:$/.test(line.trim().slice(-200));
+  return {
+    own: lines.filter((line, index) => !isQuote(line) && !opensQuote(line, index)).join(" "),
+    quoted: lines
+      .filter(isQuote)
+      .map((line) => line.replace(/^[\s>]+/, ""))
+      .join(" "),
+  };
+};
+
+const splitHtml = (html) => {
+  const text = { own: "", quoted: "" };
+  const kinds = ["own"];
+  const add = (piece) => {
+    const kind = kinds.at(-1);
+    if (kind === "hidden" || text[kind].length > PLENTY) return;
+    const visible = oneLine(piece, PLENTY);
+    if (visible) text[kind] += `${/^\s/.test(piece) ? " " : ""}${visible}${/\s$/.test(piece) ? " " : ""}`;
+    else if (/\s/.test(piece) && !text[kind].endsWith(" ")) text[kind] += " ";
+    if (text.own.length > PLENTY) parser.pause();
+  };
+  const parser = new Parser({
+    onopentag: (name, attributes) => {
+      if (!INLINE_TAGS.has(name)) add(" ");
+      const isQuote = name === "blockquote" || QUOTE_CLASS.test(attributes.class);
+      const isHidden = HIDDEN_TAGS.has(name) || kinds.at(-1) === "hidden";
+      kinds.push(isHidden ? "hidden" : isQuote ? "quoted" : kinds.at(-1));
+      // The parser's cost grows with the square of the depth.
+      if (kinds.length > 1000) parser.pause();
+    },
+    ontext: add,
+    onclosetag: (name) => {
+      if (kinds.length > 1) kinds.pop();
+      if (!INLINE_TAGS.has(name)) add(" ");
+    },
+  });
+  parser.end(html);
+  return text;
+};
+
+/** `{ snippet, isSettled }`. Unless it is settled, more of the part could give a better snippet. */
+export const makeSnippet = (part, text) => {
+  const split =
+    part.mimeType === "text/html"
+      ? splitHtml(text)
+      : splitPlain(part.flowed ? libmime.decodeFlowed(text, part.delSp) : text);
+  const own = oneLine(split.own, LIMITS.snippetLength);
+  const quoted = oneLine(split.quoted, LIMITS.snippetLength);
+  const isFull = own.length >= LIMITS.snippetLength - 2;
+  return { snippet: own || quoted, isSettled: isFull || Boolean(own && quoted) };
+};
+
+/** The Content-IDs that the HTML refers to, in lower case. */
+export const embeddedIds = (html) =>
+  (html.match(/(?<=[=(]\s{0,9}["']?cid:)[^"'\s<>)]+/gi) ?? []).flatMap((reference) => {
+    const id = reference.replaceAll("&amp;", "&");
+    const unescaped = id.replace(/%([0-9a-f]{2})/gi, (_, hex) => String.fromCharCode(parseInt(hex, 16)));
+    return [id.toLowerCase(), unescaped.toLowerCase()];
+  });

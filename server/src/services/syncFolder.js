@@ -1,0 +1,67 @@
+import { parseDate } from "../mailbox/parse/date.js";
+import { createHeaderParser } from "../mailbox/parse/headers.js";
+import { declaredCharset } from "../mailbox/parse/structure.js";
+import { needsCharset } from "../mailbox/parse/text.js";
+import { compareState, readState } from "./syncWindows.js";
+
+const NO_HEADERS = Buffer.alloc(0);
+const FLAG_FIELDS = Object.entries({ read: "\\Seen", starred: "\\Flagged", deleted: "\\Deleted" });
+
+const toMessage = ({ uid, internalDate, emailId, flags }, message, withFlags) => {
+  const arrivedAt = internalDate instanceof Date ? internalDate.getTime() : parseDate(internalDate || "");
+  message.uid = uid;
+  message.arrivedAt = arrivedAt ?? message.sentAt ?? 0;
+  if (emailId && !message.messageId) message.serverId = emailId;
+  if (withFlags) for (const [field, flag] of FLAG_FIELDS) if (flags?.has(flag)) message[field] = true;
+  return message;
+};
+
+const readMessages = async (mailbox, place, { sinceUid, beforeUid = Infinity, limit }) => {
+  const withFlags = beforeUid === Infinity;
+  const parse = createHeaderParser();
+  const undecided = new Map();
+  const convert = (row, charset) => toMessage(row, parse(row.headers || NO_HEADERS, charset), withFlags);
+
+  const { uidValidity, total, rows } = await mailbox.readHeaders({
+    ...{ ...place, sinceUid, beforeUid, limit, withFlags },
+    convert: (row) => {
+      if (row.headers && needsCharset(row.headers)) undecided.set(row.uid, row);
+      return convert(row);
+    },
+  });
+
+  // Raw 8-bit headers are in the charset of the body, which only the structure gives for a multipart.
+  const messages = new Map(rows.sort((a, b) => a.uid - b.uid).map((message) => [message.uid, message]));
+  const uids = [...messages.keys()].filter((uid) => undecided.has(uid));
+  const onRow = ({ uid, bodyStructure }) =>
+    messages.set(uid, convert(undecided.get(uid), declaredCharset(bodyStructure)));
+  if (uids.length > 0) await mailbox.readStructures({ ...place, uidValidity, uids, onRow });
+
+  return { uidValidity, total, messages: [...messages.values()] };
+};
+
+const readChanges = async (mailbox, place, { state: token, recheck }) => {
+  const known = readState(token);
+  const trustsMark = known && !recheck && known.uidValidity === place.uidValidity;
+  const found = await mailbox.readFlags({ ...place, knownMark: trustsMark ? known.mark : undefined });
+  const { uidValidity, total } = found;
+  if (!found.flags) return { uidValidity, total, topUid: known.topUid, windows: [] };
+  const { state, ...changes } = compareState(found, known, recheck);
+  return { uidValidity, total, ...changes, ...(state !== token && { state }) };
+};
+
+/** Answers `GET /sync`. */
+export const syncFolder = async (mailbox, { folder, uidValidity, signal, ...query }) => {
+  const place = { folder, uidValidity, signal };
+  try {
+    if (query.state === undefined) return { reset: false, ...(await readMessages(mailbox, place, query)) };
+
+    const { topUid, ...changes } = await readChanges(mailbox, place, query);
+    if (query.limit === 0 || topUid <= query.sinceUid) return { reset: false, ...changes, messages: [] };
+    const { messages } = await readMessages(mailbox, { ...place, uidValidity: changes.uidValidity }, query);
+    return { reset: false, ...changes, messages };
+  } catch (error) {
+    if (error.code !== "folder_renumbered") throw error;
+    return { uidValidity: error.extra.uidValidity, reset: true };
+  }
+};
