@@ -5,13 +5,31 @@ import { deleteRows, json, LIST, readRows, rowsOf, updateRecord, updateRows } fr
 
 const unpackAll = (windows, field) => new Set(windows.flatMap((window) => unpackUids(window[field])));
 
+/** The missing UIDs, ascending, each with its rank among the server's. Ranges not reported may hold any amount of mail. */
+const rankMissing = (windows, wanted) => {
+  const missing = [];
+  const ranks = [];
+  let rank = 0;
+  let reached = 0;
+  for (const { first, last, all } of [...windows].sort((a, b) => a.first - b.first)) {
+    rank += first - reached - 1;
+    reached = last;
+    for (const uid of unpackUids(all)) {
+      rank += 1;
+      if (!wanted.has(uid)) continue;
+      missing.push(uid);
+      ranks.push(rank);
+    }
+  }
+  return { missing, ranks };
+};
+
 /**
  * Makes the stored copies agree with the UID ranges that the server reported, and saves its state token with them.
  * Returns the ascending UIDs whose headers are missing, with the flags to store them under.
  */
 export const applyWindows = async (db, folderId, { windows, state }) => {
   const [unmatched, unread, starred] = ["all", "unread", "starred"].map((field) => unpackAll(windows, field));
-  const all = [...unmatched].sort((a, b) => a - b);
   const stored = await readRows(
     db,
     "uid, messageId, read, starred, movedTo",
@@ -50,8 +68,7 @@ export const applyWindows = async (db, folderId, { windows, state }) => {
   );
   if (gone.length) await markStale(db, `id IN ${LIST}`, [json(idsOf(gone))]);
 
-  const ranks = [...all.keys()].filter((rank) => unmatched.has(all[rank]));
-  const missing = ranks.map((rank) => all[rank]);
+  const { missing, ranks } = rankMissing(windows, unmatched);
   await updateRecord(db, "folders", folderId, {
     ...(state && { state }),
     touchedFirst: null,

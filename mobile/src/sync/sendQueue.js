@@ -27,15 +27,15 @@ const hasWork = ({ state, filed }) => state === "queued" || (state === "sent" &&
 export const createSendQueue = (services, content, { isOnline, onFiled }) => {
   const { store, files, notifier, clock } = services;
   const stopper = new AbortController();
-  const busyAccounts = new Map();
+  const lanes = new Map();
+  const started = new Set();
   let timer = null;
 
   const afterAnswer = (entry, { refused, filed, revision }) => {
-    const dueAt = clock.now() + REFILE_MS;
-    if (entry.state === "sent") return { filed, dueAt };
+    if (entry.state === "sent") return { filed, dueAt: clock.now() + REFILE_MS };
     if (revision !== entry.revision)
       return { state: "failed", error: new MailError("sent_before_edit").toJSON() };
-    return { state: "sent", refused, filed, dueAt, error: null, updatedAt: clock.now() };
+    return { state: "sent", refused, filed, dueAt: 0, error: null, updatedAt: clock.now() };
   };
 
   const afterFailure = (entry, error) => {
@@ -51,10 +51,11 @@ export const createSendQueue = (services, content, { isOnline, onFiled }) => {
   const attempt = async (id) => {
     const entry = await store.write(async (db) => {
       const found = await getEntry(db, id);
-      if (found?.state === "queued") await updateEntry(db, id, { state: "sending" });
+      if (!found || !hasWork(found) || found.dueAt > clock.now()) return null;
+      if (found.state === "queued") await updateEntry(db, id, { state: "sending" });
       return found;
     });
-    if (!entry || !hasWork(entry)) return;
+    if (!entry) return;
     notifier.now("Outbox");
     // The send id must outlast a power cut, or the message could go out again under another.
     await store.flush();
@@ -67,11 +68,12 @@ export const createSendQueue = (services, content, { isOnline, onFiled }) => {
     if (changes.filed) onFiled(entry.accountId);
   };
 
-  const start = ({ id, accountId }) => {
-    const release = () => busyAccounts.delete(accountId);
+  const start = (id, lane) => {
+    started.add(id);
+    const release = () => started.delete(id) && lanes.delete(lane);
     // If the database fails, the entry waits for the next sync rather than being tried in a loop.
-    busyAccounts.set(
-      accountId,
+    lanes.set(
+      lane,
       attempt(id).then(() => release() && void run(), release),
     );
   };
@@ -85,8 +87,10 @@ export const createSendQueue = (services, content, { isOnline, onFiled }) => {
         wakeTimes.push(entry.updatedAt + SHOWN_AS_SENT_MS);
       }
       if (hasWork(entry)) {
+        // Filing a copy takes seconds, which the next send should not wait for.
+        const lane = `${entry.accountId} ${entry.state}`;
         if (entry.dueAt > now) wakeTimes.push(entry.dueAt);
-        else if (isOnline() && !busyAccounts.has(entry.accountId)) start(entry);
+        else if (isOnline() && !lanes.has(lane) && !started.has(entry.id)) start(entry.id, lane);
       } else if (!isListed(entry, now)) {
         await files.remove(fileKeys.draft(entry.id));
         await store.write((db) => deleteEntry(db, entry.id));
@@ -100,8 +104,7 @@ export const createSendQueue = (services, content, { isOnline, onFiled }) => {
   const run = () => passes.run().catch(() => {});
 
   const idle = async () => {
-    while (passes.current() || busyAccounts.size)
-      await Promise.allSettled([passes.current(), ...busyAccounts.values()]);
+    while (passes.current() || lanes.size) await Promise.allSettled([passes.current(), ...lanes.values()]);
   };
 
   return {

@@ -5,7 +5,7 @@ import { oneLine } from "../mail/text.js";
 const smtpServerOf = ({ smtpHost, smtpPort, smtpSecurity }) => ({
   smtpHost: cleanHost(smtpHost) || null,
   smtpPort: cleanPort(smtpPort) || null,
-  smtpSecurity: smtpSecurity ?? null,
+  smtpSecurity: cleanText(smtpSecurity).toLowerCase() || null,
 });
 
 export const accountSettingsOf = (form) => ({
@@ -14,7 +14,7 @@ export const accountSettingsOf = (form) => ({
   username: cleanText(form.username) || cleanAddress(form.email),
   imapHost: cleanHost(form.imapHost),
   imapPort: cleanPort(form.imapPort),
-  imapSecurity: form.imapSecurity,
+  imapSecurity: cleanText(form.imapSecurity).toLowerCase(),
   ...smtpServerOf(form),
   trustedCertificates: latestPins(form.trustedCertificates),
 });

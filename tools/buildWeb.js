@@ -1,0 +1,3 @@
+import { ensureWebBuild } from "./setup/expoExport.js";
+
+ensureWebBuild(process.argv[2]);
