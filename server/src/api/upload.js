@@ -1,27 +1,28 @@
 import multer from "multer";
 import { LIMITS } from "../../../common/limits.js";
 import { ApiError } from "../core/ApiError.js";
+import { readBytes } from "../core/readBytes.js";
 
 const tooLarge = (field, limit) => new ApiError("too_large", { field, detail: `${field}: at most ${limit}` });
 const malformed = (field, fault) => new ApiError("bad_request", { field, detail: `${field}: ${fault}` });
 
 /** Keeps files in memory, since the backend stores no mail, and stops as soon as they are too much together. */
 const storageWithinTotal = () => {
-  let total = 0;
+  let room = LIMITS.attachmentTotalBytes;
+  let previous = Promise.resolve();
+
+  const read = async (stream) => {
+    const { bytes, cut } = await readBytes(stream.iterator({ destroyOnReturn: false }), room);
+    if (cut) throw tooLarge("files", `${LIMITS.attachmentTotalBytes} bytes`);
+    room -= bytes.length;
+    return { buffer: bytes };
+  };
+
   return {
-    _handleFile: async (_req, { stream }, done) => {
-      const chunks = [];
-      try {
-        for await (const chunk of stream.iterator({ destroyOnReturn: false })) {
-          total += chunk.length;
-          if (total > LIMITS.attachmentTotalBytes)
-            throw tooLarge("files", `${LIMITS.attachmentTotalBytes} bytes`);
-          chunks.push(chunk);
-        }
-      } catch (error) {
-        return done(error);
-      }
-      return done(null, { buffer: Buffer.concat(chunks) });
+    // One file can begin before the last has been read, so each waits its turn.
+    _handleFile: (_req, { stream }, done) => {
+      previous = previous.then(() => read(stream));
+      previous.then((file) => done(null, file), done);
     },
     _removeFile: (_req, _file, done) => done(null),
   };

@@ -11,6 +11,10 @@ const describeError = (error) => ({
     .map((line) => line.trim()),
 });
 
-/** Log an error as `log.error({ err }, "what failed")`. */
+/** Given an error and no words of its own, pino would use the error's message. */
+function logMethod([fields, words = "", ...rest], write) {
+  write.call(this, fields, words, ...rest);
+}
+
 export const createLog = ({ level, stream = process.stderr }) =>
-  pino({ level, base: null, serializers: { err: describeError } }, stream);
+  pino({ level, base: null, serializers: { err: describeError }, hooks: { logMethod } }, stream);

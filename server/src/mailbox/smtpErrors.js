@@ -7,6 +7,9 @@ const NO_PASSWORD_LOGIN = [500, 502, 503, 504, 530, 538];
 
 const isTemporary = ({ responseCode }) => responseCode >= 400 && responseCode < 500;
 
+// nodemailer itself refuses a message larger than the SIZE that the server announced.
+const isPastSize = ({ code, command }) => code === "EMESSAGE" && command === "MAIL FROM";
+
 const loginFault = (error, { host }) => {
   if (refusesPasswords({ host, reply: error.response })) return "microsoft_no_passwords";
   return NO_PASSWORD_LOGIN.includes(error.responseCode) ? "login_unsupported" : "auth_failed";
@@ -18,6 +21,7 @@ const faultOf = (error, server) => {
   if (error.code === "EAUTH") return loginFault(error, server);
   if (error.rejectedErrors) return "recipients_refused";
   if (error.response) return "server_refused";
+  if (isPastSize(error)) return "too_large";
   // An SSL port waits for the client to speak first, so a plain connection to it hears no greeting.
   if (error.timeoutType === "GREETING_TIMEOUT" && server.security !== "ssl") return "tls_failed";
   return error.timeoutType ? "timeout" : "host_unreachable";
@@ -32,6 +36,7 @@ const detailOf = (error, { host, port }) => {
       .map(({ address, detail }) => `${address}: ${detail}`)
       .join("\n");
   }
+  if (isPastSize(error)) return `The message is larger than ${host} accepts`;
   return error.response ?? `No usable answer from ${host}, port ${port}`;
 };
 

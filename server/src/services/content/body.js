@@ -1,9 +1,8 @@
-import { LIMITS } from "../../../../common/limits.js";
+import libmime from "libmime";
 import { decodeText } from "../../mailbox/parse/text.js";
 import { cidImages } from "./cidImages.js";
-import { unflow } from "./flowed.js";
+import { downloadParts } from "./downloadParts.js";
 import { plainTextOf, sanitisedHtmlOf } from "./html.js";
-import { readBytes } from "./readBytes.js";
 import { wordsOf } from "./scanHtml.js";
 
 const NOTES = {
@@ -11,65 +10,53 @@ const NOTES = {
   tangled: "This message's layout is too complex to show, so only its text is here.",
   images: "Some embedded images are too large to show.",
 };
+const NO_HTML = { html: null, htmlWithImages: null, hasOwnColours: false };
 
-const META_CHARSET = /<meta[^<>]{0,200}charset=["']?([\w-]+)/i;
+// A tag that can be read byte by byte is not in UTF-16, whatever it says.
+const META_CHARSET = /<meta[^<>]{0,200}charset=["']?(?!utf-16|unicode)([\w-]+)/i;
 const isHtml = (part) => part.mimeType === "text/html";
 
-const decodePart = (part, bytes) => {
-  const declared = isHtml(part) ? META_CHARSET.exec(bytes.toString("latin1", 0, 2048))?.[1] : undefined;
-  const text = decodeText(bytes, part.charset || declared).replace(/\r\n?/g, "\n");
-  return part.flowed ? unflow(text, part) : text;
+const charsetOf = (part, bytes) => {
+  // Dovecot reports "us-ascii" for a part that names no charset.
+  const isUnstated = isHtml(part) && (!part.charset || /ascii/i.test(part.charset));
+  return (isUnstated && META_CHARSET.exec(bytes.toString("latin1", 0, 2048))?.[1]) || part.charset;
 };
 
-/** Gives the text of each part by its id. The parts share one limit, and those past it are empty. */
-const readTexts = async (mailbox, location, parts) => {
-  const texts = new Map();
-  let room = LIMITS.bodyBytes;
-  let cut = false;
-  for (const part of parts) {
-    if (texts.has(part.partId)) continue;
-    const read = cut ? null : await readBytes(mailbox, { ...location, partId: part.partId }, room);
-    texts.set(part.partId, read ? decodePart(part, read.bytes) : "");
-    room -= read?.bytes.length ?? 0;
-    cut ||= read.cut;
-  }
-  return { textOf: (part) => texts.get(part.partId), cut };
+const decodePart = (part, bytes) => {
+  const text = decodeText(bytes, charsetOf(part, bytes)).replace(/\r\n?/g, "\n");
+  return part.flowed ? libmime.decodeFlowed(text, part.delSp) : text;
 };
 
 const asHtml = (text) =>
   `<div style="white-space:pre-wrap">${text.replaceAll("&", "&amp;").replaceAll("<", "&lt;")}</div>`;
 
+const renderHtml = async (htmls, plain, images) => {
+  const sanitised = await sanitisedHtmlOf(htmls, images.placeholders);
+  if (!sanitised) return { text: htmls.map(wordsOf).join("\n\n"), ...NO_HTML, note: NOTES.tangled };
+
+  const [text, { leftOut, ...embedded }] = await Promise.all([
+    plain.trim() ? plain : plainTextOf(htmls),
+    images.embed(sanitised),
+  ]);
+  return { text, ...embedded, hasOwnColours: sanitised.hasOwnColours, note: leftOut && NOTES.images };
+};
+
 /** The answer of `GET /messages/:uid`. `location` is `{ folder, uidValidity, uid, signal }`. */
 export const readBody = async (mailbox, location) => {
   const parts = await mailbox.readParts(location);
-  const { textOf, cut } = await readTexts(mailbox, location, [...parts.htmls, ...parts.texts]);
-  const notes = [parts.note, cut && NOTES.cut];
-  const finish = (body) => ({
-    html: null,
-    htmlWithImages: null,
-    hasOwnColours: false,
-    ...body,
-    note: notes.filter(Boolean).join(" ") || null,
-  });
+  const downloads = await downloadParts(mailbox, location, [...parts.htmls, ...parts.texts]);
+  const textOf = (part) => decodePart(part, downloads.get(part.partId).bytes);
 
   const plain = parts.texts
     .filter((part) => !isHtml(part))
     .map(textOf)
     .join("\n");
   const htmls = parts.htmls.map((part) => (isHtml(part) ? textOf(part) : asHtml(textOf(part))));
-  if (htmls.length === 0) return finish({ text: plain });
+  const body =
+    htmls.length > 0
+      ? await renderHtml(htmls, plain, cidImages(mailbox, location, parts.images))
+      : { text: plain, ...NO_HTML };
 
-  const images = cidImages(mailbox, location, parts.images);
-  const sanitised = await sanitisedHtmlOf(htmls, images.placeholders);
-  if (!sanitised) {
-    notes.push(NOTES.tangled);
-    return finish({ text: htmls.map(wordsOf).join("\n\n") });
-  }
-
-  const [text, { leftOut, ...embedded }] = await Promise.all([
-    plain.trim() ? plain : plainTextOf(htmls),
-    images.embed(sanitised),
-  ]);
-  notes.push(leftOut && NOTES.images);
-  return finish({ text, ...embedded, hasOwnColours: sanitised.hasOwnColours });
+  const isCut = [...downloads.values()].some(({ cut }) => cut);
+  return { ...body, note: [parts.note, isCut && NOTES.cut, body.note].filter(Boolean).join(" ") || null };
 };

@@ -1,10 +1,14 @@
 import { randomUUID } from "node:crypto";
 import { LIMITS } from "../../../../common/limits.js";
-import { readBytes } from "./readBytes.js";
+import { downloadParts } from "./downloadParts.js";
 import { contentIdKey } from "./urls.js";
 
 const NO_IMAGE = "data:,";
 const RASTER = /^image\/(png|jpeg|gif|webp|bmp|avif)$/;
+
+// Browsers tell one raster format from another by content, so a wrong label does no harm, and SVG stays inert.
+const dataUrl = ({ mimeType }, bytes) =>
+  `data:${RASTER.test(mimeType) ? mimeType : "image/png"};base64,${bytes.toString("base64")}`;
 
 /**
  * The sanitiser puts `placeholders` where the HTML shows one of the message's `images`. `embed` then downloads just
@@ -17,35 +21,21 @@ export const cidImages = (mailbox, location, images) => {
     images.map(({ contentId }, index) => [contentIdKey(contentId), prefix + index]),
   );
 
-  const download = async (html) => {
-    const loaded = new Map();
-    let room = LIMITS.bodyBytes;
-    for (const index of new Set(Array.from(html.matchAll(pattern), (match) => match[1]))) {
-      const { partId, mimeType, sizeBytes } = images[index];
-      if (sizeBytes > room) continue;
-      const { bytes, cut } = await readBytes(mailbox, { ...location, partId }, room);
-      room -= bytes.length;
-      // Browsers tell one raster format from another by content, so a wrong label does no harm, and SVG stays inert.
-      const type = RASTER.test(mimeType) ? mimeType : "image/png";
-      if (!cut)
-        loaded.set(index, { size: bytes.length, url: `data:${type};base64,${bytes.toString("base64")}` });
-    }
-    return loaded;
-  };
-
   const embed = async ({ html, htmlWithImages }) => {
-    const loaded = await download(html);
+    const shown = Array.from(html.matchAll(pattern), ([, index]) => images[index]);
+    const downloads = await downloadParts(mailbox, location, shown);
     let leftOut = false;
+
     const fill = (text) => {
       let room = LIMITS.bodyBytes;
       return text.replace(pattern, (_, index) => {
-        const image = loaded.get(index);
-        if (!image || image.size > room) {
+        const { bytes, cut } = downloads.get(images[index].partId);
+        if (cut || bytes.length > room) {
           leftOut = true;
           return NO_IMAGE;
         }
-        room -= image.size;
-        return image.url;
+        room -= bytes.length;
+        return dataUrl(images[index], bytes);
       });
     };
     return { html: fill(html), htmlWithImages: htmlWithImages && fill(htmlWithImages), leftOut };

@@ -2,7 +2,7 @@ import sharp from "sharp";
 import { LIMITS } from "../../../../common/limits.js";
 import { ApiError } from "../../core/ApiError.js";
 import { createLimiter } from "../../core/limiter.js";
-import { readBytes } from "./readBytes.js";
+import { readBytes } from "../../core/readBytes.js";
 
 const SIDE = 320;
 const MAX_PIXELS = 64_000_000;
@@ -26,7 +26,7 @@ const shrink = (bytes) =>
     .toBuffer();
 
 export const makeThumbnail = async (mailbox, location) => {
-  const { bytes, cut } = await readBytes(mailbox, location, LIMITS.downloadWithoutAskingBytes);
+  const { bytes, cut } = await readBytes(await mailbox.openPart(location), LIMITS.downloadWithoutAskingBytes);
   if (cut) throw new ApiError("no_thumbnail", { detail: "The file is too large" });
 
   return inTurn(async () => {

@@ -2,20 +2,10 @@ import { once } from "node:events";
 import { get } from "node:https";
 import { cleanHost } from "../../../../common/inputRules.js";
 import { dialOnly } from "../../core/hostGuard.js";
+import { readBytes } from "../../core/readBytes.js";
 
 const MAX_REDIRECTS = 3;
 const MAX_BYTES = 64 * 1024;
-
-const readCapped = async (response) => {
-  const chunks = [];
-  let length = 0;
-  for await (const chunk of response) {
-    length += chunk.length;
-    if (length > MAX_BYTES) return null;
-    chunks.push(chunk);
-  }
-  return Buffer.concat(chunks).toString();
-};
 
 /** Fetches a small file over HTTPS with a valid certificate. Every redirect is held to the same, and to the guard. */
 export const guardedGet = async (url, context, redirects = 0) => {
@@ -30,7 +20,10 @@ export const guardedGet = async (url, context, redirects = 0) => {
   try {
     const [response] = await once(request, "response");
     const { statusCode, headers } = response;
-    if (statusCode === 200) return await readCapped(response);
+    if (statusCode === 200) {
+      const { bytes, cut } = await readBytes(response, MAX_BYTES);
+      return cut ? null : bytes.toString();
+    }
     const isRedirect = statusCode >= 300 && statusCode < 400 && headers.location;
     return isRedirect ? guardedGet(new URL(headers.location, url), context, redirects + 1) : null;
   } finally {

@@ -48,6 +48,8 @@ export const composeMail = async (message, date) => {
     references: message.references,
     messageId,
     date: new Date(date),
+    // So that a copy built later for Sent has the same bytes.
+    baseBoundary: message.id,
     text: (await plainTextOf([html])) || "\n",
     html,
     attachments: [...images, ...files],

@@ -11,8 +11,8 @@ export const filesItsOwnCopy = (account, { host, username }) =>
   username.toLowerCase() === account.username.toLowerCase();
 
 /** Other providers, such as Zoho, also file a copy without saying so, a moment after the send. So look first. */
-export const fileSentCopy = async (mailbox, mail, { mayStillAppear, deadlineMs }) => {
-  for (const pause of mayStillAppear ? PAUSES_MS : [0]) {
+export const fileSentCopy = async (mailbox, mail, { mayAppear, deadlineMs }) => {
+  for (const pause of mayAppear ? PAUSES_MS : [0]) {
     await sleep(pause);
     if (await mailbox.hasSent({ messageId: mail.messageId, signal: AbortSignal.timeout(deadlineMs) })) return;
   }
