@@ -4,3 +4,5 @@ export const STARRED = 2;
 export const HAS_ATTACHMENTS = 4;
 export const ONLY_COPIED = 8;
 export const NAMED = 16;
+
+export const EVERY_MARKS = Array.from({ length: NAMED * 2 }, (_, marks) => marks);

@@ -2,23 +2,30 @@ import { HAS_ATTACHMENTS, STARRED, UNREAD } from "./marks.js";
 import { firstOfEach, PAGE_SIZE, START } from "./paging.js";
 import { nameColumns, nameOf } from "./personNames.js";
 import { rowCondition, scopeCondition, searchCondition } from "./scope.js";
-import { json, LIST, rowsOf } from "./sql.js";
+import { json, LIST, readRows, rowsOf } from "./sql.js";
 
+/** Walks the matching tallies from the newest down, keeping each person's latest. */
 const latestByTally = async (db, matches, cursor) => {
-  const { position, id } = cursor ?? START;
-  const rows = await db.all(
-    `SELECT personId AS key, position, messageId FROM tallies AS t INDEXED BY talliesByTime
-     WHERE (position, personId) < (?, ?) AND ${matches("t")} AND NOT EXISTS (
-       SELECT 1 FROM tallies AS later WHERE later.personId = t.personId AND ${matches("later")}
-         AND (+later.position, later.messageId) > (t.position, t.messageId))
-     ORDER BY position DESC, personId DESC LIMIT ${PAGE_SIZE + 1}`,
-    [position, id],
-  );
-  const last = rows[PAGE_SIZE - 1];
-  return {
-    rows: rows.slice(0, PAGE_SIZE),
-    next: rows.length > PAGE_SIZE ? { position: last.position, id: last.key } : null,
-  };
+  const rows = [];
+  let from = cursor ?? START;
+  for (let limit = 4 * PAGE_SIZE; ; limit *= 2) {
+    const batch = await readRows(
+      db,
+      `personId, position, messageId, NOT EXISTS (
+         SELECT 1 FROM tallies AS later WHERE later.personId = t.personId AND ${matches("later")}
+           AND (later.position, later.messageId) > (t.position, t.messageId))`,
+      `FROM (SELECT personId, position, messageId FROM tallies
+             WHERE ${matches("tallies", { seek: true })} AND (position, personId) < (?, ?)
+             ORDER BY position DESC, personId DESC LIMIT ${limit}) AS t`,
+      [from.position, from.id],
+    );
+    for (const [key, position, messageId, isLatest] of batch) {
+      if (isLatest && rows.length === PAGE_SIZE) return { rows, next: from };
+      if (isLatest) rows.push({ key, messageId });
+      from = { position, id: key };
+    }
+    if (batch.length < limit) return { rows, next: null };
+  }
 };
 
 const latestBySearch = (db, matches, { sql, patterns }, cursor) =>

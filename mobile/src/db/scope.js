@@ -1,7 +1,9 @@
 import { SIDE_ROLES } from "../mail/placement.js";
 import { searchTerms } from "../mail/text.js";
-import { HAS_ATTACHMENTS, ONLY_COPIED, STARRED, UNREAD } from "./marks.js";
+import { EVERY_MARKS, HAS_ATTACHMENTS, ONLY_COPIED, STARRED, UNREAD } from "./marks.js";
 import { json, LIST, readRows } from "./sql.js";
+
+const CONTACTS = "(SELECT id FROM people INDEXED BY peopleInAddressBook WHERE contactName IS NOT NULL)";
 
 const folderCondition = ({ accountId, folderId, inboxes }) => {
   if (folderId) return ["folders.id = ?", [folderId]];
@@ -22,12 +24,14 @@ const placementIds = async (db, scope) => {
   return rows.flat();
 };
 
+// The plus keeps SQLite from seeking once for every listed value, where reading on is cheaper.
+const oneOf = (column, values, seek) => `${seek ? "" : "+"}${column} IN (${values.join(", ")})`;
+
 /** A function from a table's alias to the SQL that keeps its rows in any of the scopes. The ids are the database's own integers. */
 export const scopeCondition = async (db, ...scopes) => {
   const ids = new Set();
   for (const scope of scopes) for (const id of await placementIds(db, scope)) ids.add(id);
-  // The plus keeps SQLite from seeking once for every placement.
-  return (table) => `+${table}.placementId IN (${[...ids].join(", ")})`;
+  return (table, { seek } = {}) => oneOf(`${table}.placementId`, [...ids], seek);
 };
 
 /** A conversation opened from one folder still shows the rest of itself, such as the user's replies. */
@@ -39,11 +43,11 @@ export const rowCondition = (inScope, filters = {}) => {
     (filters.unread ? UNREAD : 0) |
     (filters.starred ? STARRED : 0) |
     (filters.attachments ? HAS_ATTACHMENTS : 0);
-  return (table) =>
-    `${table}.marks & ${wanted | ONLY_COPIED} = ${wanted} AND ${inScope(table)}` +
-    (filters.addressBook
-      ? ` AND +${table}.personId IN (SELECT id FROM people WHERE contactName IS NOT NULL)`
-      : "");
+  const allowed = EVERY_MARKS.filter((marks) => (marks & (wanted | ONLY_COPIED)) === wanted);
+  return (table, { seek } = {}) =>
+    filters.addressBook
+      ? `${oneOf(`${table}.marks`, allowed)} AND ${inScope(table)} AND ${seek ? "" : "+"}${table}.personId IN ${CONTACTS}`
+      : `${oneOf(`${table}.marks`, allowed, seek)} AND ${inScope(table, { seek })}`;
 };
 
 /** Keeps the links that hold every word searched for, or null with nothing to search. */

@@ -5,9 +5,13 @@ export const json = JSON.stringify;
 /** For `x IN ${LIST}`, with a JSON array as the parameter. */
 export const LIST = "(SELECT value FROM json_each(?))";
 
-/** A subquery over a JSON array of arrays, whose elements get these column names. */
+/**
+ * A subquery over a JSON array of arrays, whose elements get these column names.
+ * The OFFSET keeps SQLite from flattening the inner query, which would parse each row once for every column.
+ */
 export const rowsOf = (columns) =>
-  `(SELECT ${columns.map((column, index) => `value ->> ${index} AS ${column}`).join(", ")} FROM json_each(?))`;
+  `(SELECT ${columns.map((column, index) => `item ->> ${index} AS ${column}`).join(", ")}
+    FROM (SELECT jsonb(value) AS item FROM json_each(?) LIMIT -1 OFFSET 0))`;
 
 export const insertRows = async (db, table, columns, rows) => {
   if (!rows.length) return;

@@ -2,10 +2,11 @@ import { migrate } from "./migrations/index.js";
 
 // The exclusive lock lets the web build, which has no shared memory, use the write-ahead log too.
 const PRAGMAS = `
+  PRAGMA page_size = 16384;
   PRAGMA locking_mode = EXCLUSIVE;
   PRAGMA journal_mode = WAL;
   PRAGMA synchronous = NORMAL;
-  PRAGMA wal_autocheckpoint = 8000;
+  PRAGMA wal_autocheckpoint = 2000;
   PRAGMA journal_size_limit = 0;
   PRAGMA cache_size = -65536;
   PRAGMA temp_store = MEMORY;

@@ -1,5 +1,4 @@
-import { hashText } from "../mail/hash.js";
-import { identityOf, readHeader } from "../mail/headers.js";
+import { identityHashOf, identityOf, readHeader } from "../mail/headers.js";
 import { loadContext } from "./context.js";
 import { linkMessages } from "./links.js";
 import { readMessages } from "./messages.js";
@@ -30,7 +29,7 @@ export const storeHeaders = async (db, { id: folderId, accountId, uidValidity },
   const arrivals = headers.map((header) => {
     const message = readHeader(header, `${folderId}/${uidValidity}/${header.uid}`);
     const identity = identityOf(message);
-    return { header, message, identity, identityHash: hashText(identity) };
+    return { header, message, identity, identityHash: identityHashOf(message, identity) };
   });
 
   const known = await readMessages(db, `identityHash IN ${LIST} AND accountId = ?`, [

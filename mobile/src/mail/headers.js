@@ -1,4 +1,5 @@
 import { cleanAddress } from "../../../common/inputRules.js";
+import { hashText } from "./hash.js";
 import { cleanName } from "./names.js";
 import { oneLine } from "./text.js";
 
@@ -48,3 +49,9 @@ export const senderOf = (envelope) => envelope.from ?? ["", ""];
 /** Equal for the copies of one message in an account. A Message-ID alone is not enough: senders reuse them. */
 export const identityOf = ({ envelope, subject }) =>
   envelope.otherId ?? `${envelope.messageId}\n${senderOf(envelope)[0]}\n${envelope.sentAt}\n${subject}`;
+
+/** An integer to look an identity up by. It leads with the time, so a page of mail writes to one spot of the index. */
+export const identityHashOf = ({ envelope }, identity) =>
+  envelope.sentAt > 0 && envelope.sentAt < LATEST_TIME
+    ? Math.floor(envelope.sentAt / 1000) * 2 ** 20 + (hashText(identity) % 2 ** 20)
+    : hashText(identity);

@@ -8,9 +8,13 @@ import { smtpServerFor } from "./settings.js";
 // Time for the upload on a poor mobile link, on top of the usual deadline.
 const SLOWEST_BYTES_PER_MS = 20;
 
-/** One `POST /send` for an outbox entry. For one that is sent already, it only asks for the copy in Sent. */
+/** One `POST /send` for an outbox entry. For one that is sent already, it only makes sure of the copy in Sent. */
 export const deliver = async ({ store, sessions, secrets, files }, content, entry, signal) => {
   const { draft } = entry;
+  if (entry.state === "sent") {
+    const answer = await sessions.call(entry.accountId, `/send/${entry.sendId}`, { signal });
+    if (answer.filed) return answer;
+  }
   const identity = await store.read((db) => getIdentity(db, draft.identityId));
   if (!identity) throw new MailError("identity_missing");
 

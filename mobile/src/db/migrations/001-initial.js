@@ -159,7 +159,7 @@ CREATE TABLE tallies (
   messageId INTEGER NOT NULL,
   PRIMARY KEY (personId, placementId, marks)
 ) WITHOUT ROWID;
-CREATE INDEX talliesByTime ON tallies (position, personId);
+CREATE INDEX talliesByTime ON tallies (placementId, marks, position, personId);
 
 CREATE TRIGGER linkAdded AFTER INSERT ON links BEGIN
   INSERT INTO tallies VALUES (NEW.personId, NEW.placementId, NEW.marks, 1, NEW.position, NEW.messageId)
