@@ -9,6 +9,7 @@ import IconAction from "./IconAction";
 
 const OUTLINE = { borderRadius: 16 };
 const BOX = { backgroundColor: tokens.surface, fontSize: 16 };
+const ONE_LINE = { ...BOX, height: 52 };
 
 /**
  * A labelled text field of the surrounding react-hook-form form, with its error beneath.
@@ -37,7 +38,7 @@ const FormField = ({ name, label, rules, icon: Icon, hint, secret, onChangeText,
           autoCorrect={false}
           keyboardAppearance="dark"
           placeholderTextColor={tokens.quiet}
-          style={BOX}
+          style={props.multiline ? BOX : ONE_LINE}
           outlineStyle={OUTLINE}
           contentStyle={{ paddingLeft: Icon ? 46 : 16, paddingRight: secret ? 50 : 16 }}
           onChangeText={(text) => {

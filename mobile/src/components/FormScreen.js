@@ -10,7 +10,7 @@ const FormScreen = ({ title, subtitle, scrollRef, children }) => (
       <ScrollView
         ref={scrollRef}
         keyboardShouldPersistTaps="handled"
-        contentContainerClassName="w-full max-w-[520px] gap-4 self-center px-5 pb-8 pt-1"
+        contentContainerClassName={`w-full max-w-[520px] gap-4 self-center px-5 pb-8 ${title ? "pt-3" : ""}`}
       >
         {children}
       </ScrollView>

@@ -8,17 +8,20 @@ import { useTrustCertificate } from "../../hooks/useTrustCertificate";
 import { t } from "../../i18n";
 import { useTrustCertificateMutation } from "../../redux/endpoints/accountEndpoints";
 import tokens from "../../theme/tokens.json";
+import { errorDetail } from "../../utils/errorDetail";
 import PasswordDialog from "./PasswordDialog";
 
 const FRAME = {
   marginVertical: 6,
   overflow: "hidden",
   borderRadius: 16,
-  borderLeftWidth: 3,
-  borderColor: tokens.error,
+  borderWidth: 1,
+  borderColor: tokens.border,
   backgroundColor: tokens.surface,
 };
-const BUTTON = { minHeight: 44 };
+// Paper spaces a banner for the top of a page; in a list it is drawn tighter.
+const CONTENT = { marginTop: -10 };
+const BUTTON = { style: { marginTop: -6 }, contentStyle: { minHeight: 44, paddingHorizontal: 6 } };
 
 /** Why one account is not syncing, with the way to fix it. */
 const AccountBanner = ({ account }) => {
@@ -50,13 +53,13 @@ const AccountBanner = ({ account }) => {
         visible
         elevation={0}
         style={FRAME}
-        contentStyle={{ marginTop: -12 }}
-        actions={[edit, fix()].map((action) => ({ ...action, contentStyle: BUTTON }))}
+        contentStyle={CONTENT}
+        actions={[edit, fix()].map((action) => ({ ...action, ...BUTTON }))}
       >
-        <Text className="text-sm font-semibold text-strong">{error?.message ?? t(`status.${status}`)}</Text>
+        <Text className="text-sm font-semibold text-error">{error?.message ?? t(`status.${status}`)}</Text>
         <Text className="text-[13px] leading-5 text-normal">
           {"\n"}
-          {[email, error?.detail].filter(Boolean).join(": ")}
+          {[email, errorDetail(error)].filter(Boolean).join(": ")}
         </Text>
       </Banner>
       {isAskingPassword && <PasswordDialog account={account} onClose={() => setAskingPassword(false)} />}

@@ -5,7 +5,7 @@ import tokens from "../../theme/tokens.json";
 const SHAPE = { borderRadius: 20 };
 const OFF = { backgroundColor: tokens.surface, borderColor: tokens.border };
 const ON = { backgroundColor: tokens.accent, borderColor: tokens.accent };
-const LABEL = { fontSize: 13, fontWeight: "600", letterSpacing: 0, marginLeft: 11, marginRight: 11 };
+const LABEL = { fontSize: 13, fontWeight: "600", letterSpacing: 0, marginLeft: 9, marginRight: 9 };
 const STATE = Platform.OS === "web" ? "aria-pressed" : "aria-selected";
 
 /** Paper draws the chip. The button around it gives a 44 pt target, and a state that browsers announce. */

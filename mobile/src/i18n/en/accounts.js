@@ -1,10 +1,10 @@
 export default {
-  "welcome.line": "Your mail, sorted by the people who wrote it. No filing needed.",
-  "welcome.servers": "Works with IMAP providers, Exchange and your own server.",
+  "welcome.line": "Your mail, sorted by who wrote it.",
+  "welcome.servers": "For IMAP providers, Exchange and your own server",
 
   "account.add": "Add account",
   "account.edit": "Edit account",
-  "account.addHint": "Sign in with your mailbox's own password or app password.",
+  "account.addHint": "Use your mail password or an app password.",
   "account.connect": "Connect",
   "account.advanced": "Advanced",
   "account.usernameHint": "Leave empty to use the address. Exchange may want DOMAIN\\user.",
@@ -12,7 +12,7 @@ export default {
   "account.servers": "Your password goes to",
   "account.checkServers": "Check these servers, then tap Connect.",
   "account.notFound": "No mail servers found for {domain}",
-  "account.notFoundHint": "Enter them under Advanced. Your provider or administrator can tell you them.",
+  "account.notFoundHint": "Enter them under Advanced. Your provider's help pages list them.",
   "account.lookupFailed": "The mail servers could not be looked up",
   "account.noSmtp": "No outgoing server is set",
   "account.noSmtpHint": "Enter the SMTP host under Advanced to send mail.",

@@ -1,6 +1,7 @@
 import { AtSign, Info, LockKeyhole, MailPlus, UserRound } from "lucide-react-native";
 import { useEffect, useRef, useState } from "react";
 import { useFormContext } from "react-hook-form";
+import { Dimensions, Keyboard, View } from "react-native";
 import AdvancedPanel from "../../components/account/AdvancedPanel";
 import ServerSummary from "../../components/account/ServerSummary";
 import Callout from "../../components/Callout";
@@ -30,6 +31,15 @@ const AccountScreen = ({ account }) => {
   useEffect(() => {
     if (failure || needsCheck) requestAnimationFrame(() => scroller.current?.scrollToEnd());
   }, [failure, needsCheck]);
+
+  // The Go key works from anywhere, so it first brings the servers into view if they are hidden.
+  const belowServers = useRef(null);
+  const connectIfShown = () => {
+    const visibleEnd = Keyboard.metrics?.()?.screenY ?? Dimensions.get("window").height;
+    belowServers.current.measureInWindow((_x, top) =>
+      top <= visibleEnd ? connect() : scroller.current.scrollToEnd(),
+    );
+  };
 
   return (
     <FormScreen title={account && t("account.edit")} subtitle={account?.email} scrollRef={scroller}>
@@ -74,7 +84,7 @@ const AccountScreen = ({ account }) => {
         hint={account && t("field.passwordKept")}
         autoComplete={account ? "off" : "current-password"}
         enterKeyHint="go"
-        onSubmitEditing={() => connect()}
+        onSubmitEditing={connectIfShown}
       />
       <AdvancedPanel isOpen={isAdvancedOpen} onToggle={() => setAdvancedOpen(!isAdvancedOpen)} />
       <ServerSummary discovery={discovery} needsCheck={needsCheck} />
@@ -83,11 +93,13 @@ const AccountScreen = ({ account }) => {
         retryLabel={t(account ? "account.saveReadOnly" : "account.addReadOnly")}
         onRetry={failure?.service === "smtp" && (() => connect({ readOnly: true }))}
       />
-      <MainButton
-        label={t(account ? "common.save" : "account.connect")}
-        loading={isBusy}
-        onPress={() => connect()}
-      />
+      <View ref={belowServers} collapsable={false}>
+        <MainButton
+          label={t(account ? "common.save" : "account.connect")}
+          loading={isBusy}
+          onPress={() => connect()}
+        />
+      </View>
     </FormScreen>
   );
 };
