@@ -1,3 +1,4 @@
+/* eslint-disable no-empty-pattern -- Playwright reads a fixture's needs from this pattern. */
 import { join } from "node:path";
 import { test as base, expect } from "@playwright/test";
 import { createStandIn } from "../../server/src/mailbox/memory/index.js";
