@@ -2,7 +2,8 @@
  * CSS is rebuilt from the tokens that are known to be harmless, never copied, so that a browser cannot read in it
  * something that the parser here did not see. `image(url)` gives the URL to use for an image, or null to drop it.
  */
-import parseCss from "postcss-safe-parser";
+import { Input } from "postcss";
+import SafeParser from "postcss-safe-parser/lib/safe-parser.js";
 import parseValue from "postcss-value-parser";
 
 const PROPERTIES =
@@ -67,8 +68,17 @@ const cleanRule = (node, hooks) => {
   return declarations && `${node.selector}{${declarations}}`;
 };
 
-// Without `map: false`, postcss opens the file that a sourceMappingURL comment names.
-const nodesOf = (css) => parseCss(css, { map: false }).nodes;
+class LenientParser extends SafeParser {
+  // The library's repair of "a:b c:d" takes memory by the square of its length. Browsers drop it, and so do we.
+  precheckMissedSemicolon() {}
+}
+
+const nodesOf = (css) => {
+  // Without `map: false`, postcss opens the file that a sourceMappingURL comment names.
+  const parser = new LenientParser(new Input(css, { map: false }));
+  parser.parse();
+  return parser.root.nodes;
+};
 
 export const cleanStyleAttribute = (css, hooks) => cleanDeclarations(nodesOf(css), hooks);
 

@@ -1,41 +1,60 @@
+/**
+ * A stranger's HTML and CSS are parsed on other threads, under limits on time and memory, so that no message can
+ * hold up other accounts or end the process.
+ */
 import { once } from "node:events";
 import { Worker } from "node:worker_threads";
 import { createLimiter } from "../../core/limiter.js";
-import { HTML_JOBS } from "./htmlJobs.js";
 import { wordsOf } from "./scanHtml.js";
 
-// Above this a job runs on a thread of its own, so that one huge message cannot hold up other accounts.
-const INLINE_LENGTH = 150_000;
-const WORKER_MS = 10_000;
-const WORKER_LIMITS = { maxOldGenerationSizeMb: 384 };
+const MAX_THREADS = 3;
+const IDLE_MS = 5 * 60_000;
+const MEMORY = { maxOldGenerationSizeMb: 384 };
+const BASE_MS = 5000;
+const SLOWEST_CHARACTERS_PER_MS = 1000;
 
-const inTurn = createLimiter(2);
+const inTurn = createLimiter(MAX_THREADS);
+/** Waiting threads, with the timer that ends each. */
+const idle = new Map();
 
-const runInWorker = async (job, args) => {
-  const worker = new Worker(new URL("./htmlWorker.js", import.meta.url), {
-    workerData: { job, args },
-    resourceLimits: WORKER_LIMITS,
+const takeThread = async () => {
+  for (const [thread, timer] of idle) {
+    clearTimeout(timer);
+    idle.delete(thread);
+    thread.ref();
+    return thread;
+  }
+  const thread = new Worker(new URL("./htmlWorker.js", import.meta.url), {
+    resourceLimits: MEMORY,
     execArgv: [],
   });
-  worker.on("error", () => {});
-  try {
-    const [result] = await once(worker, "message", { signal: AbortSignal.timeout(WORKER_MS) });
-    return result;
-  } finally {
-    worker.terminate();
-  }
+  thread.on("error", () => {});
+  await once(thread, "message");
+  return thread;
+};
+
+const keepThread = (thread) => {
+  const end = () => idle.delete(thread) && thread.terminate();
+  idle.set(thread, setTimeout(end, IDLE_MS).unref());
+  thread.unref();
 };
 
 /** Gives null if the HTML is past the limits on nesting, time or memory. */
-const run = async (job, htmls, ...rest) => {
-  const length = htmls.reduce((sum, html) => sum + html.length, 0);
-  try {
-    if (length <= INLINE_LENGTH) return HTML_JOBS[job](htmls, ...rest);
-    return await inTurn(() => runInWorker(job, [htmls, ...rest]));
-  } catch {
-    return null;
-  }
-};
+const run = (job, htmls, ...rest) =>
+  inTurn(async () => {
+    const thread = await takeThread();
+    const length = htmls.reduce((sum, html) => sum + html.length, 0);
+    const signal = AbortSignal.timeout(BASE_MS + Math.ceil(length / SLOWEST_CHARACTERS_PER_MS));
+    try {
+      thread.postMessage({ job, args: [htmls, ...rest] });
+      const [result] = await once(thread, "message", { signal });
+      keepThread(thread);
+      return result;
+    } catch {
+      thread.terminate();
+      return null;
+    }
+  });
 
 export const sanitisedHtmlOf = (htmls, embedded) => run("sanitise", htmls, embedded);
 

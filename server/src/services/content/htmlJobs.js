@@ -1,5 +1,6 @@
 import { compile } from "html-to-text";
 import { Parser } from "htmlparser2";
+import { LIMITS } from "../../../../common/limits.js";
 import { sanitise } from "./sanitise.js";
 
 // Browsers stop nesting here too. The parser's time per tag grows with the depth, so this keeps it linear.
@@ -41,7 +42,11 @@ const toText = compile({
 
 /** The work whose time grows with the HTML. Each job takes a list of documents. */
 export const HTML_JOBS = {
-  toText: (htmls) => htmls.map((html) => toText(survey(html).html)).join("\n\n"),
+  toText: (htmls) => {
+    const text = htmls.map((html) => toText(survey(html).html)).join("\n\n");
+    // Each level of quoting lengthens every line inside it.
+    return text.length > LIMITS.bodyBytes ? null : text;
+  },
 
   sanitise: (htmls, embedded) => {
     const documents = htmls.map(survey);
