@@ -27,7 +27,7 @@ const serverAt = ({ port }, host = "127.0.0.1") => ({
 });
 const SENT = { refused: [], filed: true, revision: 0 };
 
-describe("POST /send", { concurrency: true, timeout: 120_000 }, () => {
+describe("POST /send", { concurrency: true }, () => {
   test("delivers the files whole, and puts one copy, with its Bcc, in Sent", async (t) => {
     const { user, smtp, api } = await setUp(t);
     const files = [randomBytes(1_000_000), Buffer.from(".\r\n.\r\n")];
@@ -49,10 +49,15 @@ describe("POST /send", { concurrency: true, timeout: 120_000 }, () => {
     assert.match(copies[0].toString(), /^Bcc: cy@three\.test/m);
   });
 
-  test("answers before the copy is made, and makes it without being asked again", async (t) => {
-    const { user, api } = await setUp(t);
-    assert.deepEqual((await api.send(newMessage())).body, { ...SENT, filed: false });
-    while ((await sentOf(user)).length === 0) await sleep(200, null, { signal: t.signal });
+  test("answers before the copy is made, and tells its own account alone when it is", async (t) => {
+    const [{ user, api }, other] = [await setUp(t), await setUp(t)];
+    const message = newMessage();
+    const path = `/send/${message.id}`;
+    assert.deepEqual((await api.get(path)).body, { filed: false });
+    assert.deepEqual((await api.send(message)).body, { ...SENT, filed: false });
+    assert.deepEqual((await api.get(path)).body, { filed: true });
+    assert.equal((await sentOf(user)).length, 1);
+    assert.deepEqual((await other.api.get(path)).body, { filed: false });
   });
 
   test("adds no copy when the provider files its own a moment later", async (t) => {

@@ -37,7 +37,7 @@ test("ending a session does not disturb the calls of the one that replaces it", 
 
 test("every mail route needs a known token", async () => {
   const routes =
-    "GET /folders,GET /sync,POST /details,POST /flags,GET /messages/1,GET /attachments/1,GET /thumbnails/1,POST /send,DELETE /sessions";
+    "GET /folders,GET /sync,POST /details,POST /flags,GET /messages/1,GET /attachments/1,GET /thumbnails/1,POST /send,GET /send/1,DELETE /sessions";
   for (const token of [undefined, "unknown", "../sessions"]) {
     for (const route of routes.split(",")) {
       const { status, body } = await apiAt(backend.url, token).call(...route.split(" "));

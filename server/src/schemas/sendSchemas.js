@@ -33,9 +33,13 @@ const attachment = z.object({
     ),
 });
 
+const sendId = z.guid().toLowerCase();
+
+export const sendIdSchema = z.object({ id: sendId });
+
 export const messageSchema = z
   .object({
-    id: z.guid().toLowerCase(),
+    id: sendId,
     revision: z.number().int().min(0).default(0),
     fileOnly: z.boolean().default(false),
     from: person,

@@ -66,5 +66,15 @@ export const createSender = ({ servers, ledger, log, deadlineMs }) => {
     return { refused, filed, revision };
   };
 
-  return { send, finish: () => Promise.allSettled([...running.values()].map(({ filing }) => filing)) };
+  const isFiled = async (account, id) => {
+    const key = sendKey(account, id);
+    await Promise.allSettled([running.get(key)?.filing]);
+    return Boolean((await ledger.find(key))?.filed);
+  };
+
+  return {
+    send,
+    isFiled,
+    finish: () => Promise.allSettled([...running.values()].map(({ filing }) => filing)),
+  };
 };
