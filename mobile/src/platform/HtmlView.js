@@ -16,7 +16,7 @@ const WATCHER = `(function () {
   var fit = function () {
     width = page.clientWidth;
     mail.style.zoom = 1;
-    mail.style.zoom = Math.max(${MIN_SCALE}, Math.min(1, width / mail.scrollWidth));
+    mail.style.zoom = Math.max(${MIN_SCALE}, Math.min(1, mail.clientWidth / mail.scrollWidth));
     post({ height: document.body.offsetHeight });
   };
   document.addEventListener("load", fit, true);

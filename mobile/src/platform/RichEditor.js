@@ -1,5 +1,6 @@
 import { useImperativeHandle, useRef } from "react";
 import { RichEditor as PellEditor } from "react-native-pell-rich-editor";
+import { pageFont } from "../theme/pageFont";
 import tokens from "../theme/tokens.json";
 
 const EDITOR_STYLE = {
@@ -7,7 +8,7 @@ const EDITOR_STYLE = {
   color: tokens.strong,
   caretColor: tokens.accent,
   placeholderColor: tokens.quiet,
-  contentCSSText: "font: 16px/1.45 system-ui, sans-serif; padding: 12px 16px;",
+  contentCSSText: `font: ${pageFont(16)}; padding: 12px 16px;`,
 };
 
 /**

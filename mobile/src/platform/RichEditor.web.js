@@ -1,4 +1,5 @@
 import { useEffect, useImperativeHandle, useRef, useState } from "react";
+import { pageFont } from "../theme/pageFont";
 import tokens from "../theme/tokens.json";
 
 const COMMANDS = {
@@ -9,7 +10,7 @@ const COMMANDS = {
 };
 
 const TEXT_STYLE = {
-  font: "16px/1.45 system-ui, sans-serif",
+  font: pageFont(16),
   padding: "12px 16px",
   overflowWrap: "anywhere",
 };
@@ -59,6 +60,7 @@ const RichEditor = ({ ref, initialHtml, label, placeholder, minHeight, autoFocus
         aria-multiline
         aria-label={label}
         contentEditable
+        className="[&_ul]:list-disc [&_ul]:pl-6"
         dangerouslySetInnerHTML={content}
         onInput={onInput}
         onSelect={reportFormats}

@@ -1,3 +1,4 @@
+import { pageFont } from "../theme/pageFont";
 import tokens from "../theme/tokens.json";
 
 /** Mail wider than the screen shrinks to this scale at most, and then scrolls sideways. */
@@ -17,10 +18,10 @@ const policy = (allowImages) =>
 
 const styles = (onWhite) => `
   html { color-scheme: ${onWhite ? "light" : "dark"}; -webkit-text-size-adjust: 100%; }
-  html, body { margin: 0 !important; padding: 0 !important; height: auto !important; }
+  html, body { margin: 0 !important; height: auto !important; }
   body { background: ${onWhite ? tokens.paper : tokens.surface}; color: ${onWhite ? tokens.ink : tokens.normal};
-    font: 15px/1.45 system-ui, sans-serif; overflow-wrap: break-word; }
-  #mail { display: flow-root; box-sizing: border-box; padding: ${onWhite ? 12 : 0}px; }
+    font: ${pageFont(15)}; overflow-wrap: break-word; padding: ${onWhite ? 10 : 0}px !important; }
+  #mail { display: flow-root; }
   #mail > :first-child { margin-top: 0; }
   #mail > :last-child { margin-bottom: 0; }
   img { max-width: 100%; object-fit: contain; }

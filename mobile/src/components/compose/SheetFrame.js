@@ -5,6 +5,7 @@ import { BackHandler, KeyboardAvoidingView, Platform, Pressable, StyleSheet, Tex
 import { useResponsiveHeight } from "react-native-responsive-dimensions";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { t } from "../../i18n";
+import tokens from "../../theme/tokens.json";
 import IconAction from "../IconAction";
 
 const MIN_HEIGHT = 400;
@@ -46,8 +47,13 @@ const SheetFrame = ({ title, inline, onHeight, onClose, children }) => {
         aria-label={t("compose.sheet")}
         onAccessibilityEscape={onClose}
         onLayout={({ nativeEvent }) => onHeight?.(nativeEvent.layout.height)}
-        className="w-full max-w-[760px] shrink self-center overflow-hidden rounded-t-3xl border border-b-0 border-border bg-surface"
-        style={{ height: restingHeight, flexGrow: isFull ? 1 : 0, paddingBottom: insets.bottom }}
+        className="w-full max-w-[760px] shrink self-center overflow-hidden rounded-t-3xl border border-b-0 border-quiet/40 bg-surface"
+        style={{
+          height: restingHeight,
+          flexGrow: isFull ? 1 : 0,
+          paddingBottom: insets.bottom,
+          boxShadow: `0 -12px 32px ${tokens.background}`,
+        }}
       >
         <View className="flex-row items-center py-1 pl-4 pr-1.5">
           <Text role="heading" numberOfLines={1} className="flex-1 text-[17px] font-bold text-strong">

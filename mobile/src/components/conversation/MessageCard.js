@@ -1,6 +1,6 @@
 import { EllipsisVertical, Star } from "lucide-react-native";
 import { memo } from "react";
-import { View } from "react-native";
+import { Text, View } from "react-native";
 import { TouchableRipple } from "react-native-paper";
 import { t } from "../../i18n";
 import tokens from "../../theme/tokens.json";
@@ -12,6 +12,8 @@ import MessageBody from "./MessageBody";
 import MessageHeading from "./MessageHeading";
 import Note from "./Note";
 
+/** The screen's header may cut a longer one. */
+const SHORT_SUBJECT = 56;
 const FILLED = { color: tokens.accent, fill: tokens.accent };
 
 /** `on` holds the handlers, each called with the message: toggle, star, more and loadImages; and preview. */
@@ -42,6 +44,11 @@ const MessageCard = ({ message, isOpen, isVisible, showsImages, heights, on }) =
     </View>
     {isOpen && (
       <View className="gap-2.5 px-3 pb-3.5">
+        {message.subject.length > SHORT_SUBJECT && (
+          <Text selectable className="text-sm font-semibold text-strong">
+            {message.subject}
+          </Text>
+        )}
         <AddressLines message={message} />
         {Boolean(message.note) && <Note text={message.note} />}
         <MessageBody

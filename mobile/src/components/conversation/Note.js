@@ -6,7 +6,7 @@ import tokens from "../../theme/tokens.json";
 const Note = ({ text, children }) => (
   <View className="min-h-11 flex-row items-center gap-2 rounded-xl bg-avatar pl-3 pr-1">
     <Info size={16} color={tokens.normal} />
-    <Text className="flex-1 py-2 text-[13px] text-normal">{text}</Text>
+    <Text className="min-w-0 flex-1 py-2 text-[13px] text-normal">{text}</Text>
     {children}
   </View>
 );

@@ -10,11 +10,11 @@ const Participants = ({ participants, onOpen }) => (
     horizontal
     role="group"
     aria-label={t("conversation.participants")}
-    data={participants}
+    data={[...participants].sort((a, b) => a.isMe - b.isMe)}
     keyExtractor={({ email }) => email}
     showsHorizontalScrollIndicator={false}
     style={{ flexGrow: 0, flexShrink: 0 }}
-    contentContainerStyle={{ gap: 8, paddingHorizontal: 12, paddingBottom: 10 }}
+    contentContainerStyle={{ gap: 8, paddingHorizontal: 12, paddingTop: 4, paddingBottom: 10 }}
     renderItem={({ item }) => (
       <TouchableRipple
         role="button"

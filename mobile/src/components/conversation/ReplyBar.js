@@ -4,13 +4,13 @@ import { TouchableRipple } from "react-native-paper";
 import { t } from "../../i18n";
 import tokens from "../../theme/tokens.json";
 
-const ICONS = { reply: Reply, replyAll: ReplyAll, forward: Forward };
+export const COMPOSE_ICONS = { reply: Reply, replyAll: ReplyAll, forward: Forward };
 
 /** The first of `modes` is the main action. */
 const ReplyBar = ({ modes, onChoose }) => (
   <View className="flex-row gap-2 border-t border-divider px-3 py-2.5">
     {modes.map((mode, index) => {
-      const Icon = ICONS[mode];
+      const Icon = COMPOSE_ICONS[mode];
       const color = index === 0 ? tokens.background : tokens.normal;
       return (
         <TouchableRipple

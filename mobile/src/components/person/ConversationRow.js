@@ -30,14 +30,16 @@ const ConversationRow = ({ row, onOpen }) => {
             {subject}
           </Text>
           {row.messageCount > 1 && <Text className="text-[13px] text-quiet">{row.messageCount}</Text>}
-          <Text className={`ml-auto text-[12px] ${isUnread ? "text-accent" : "text-quiet"}`}>{time}</Text>
+          <Text className={`ml-auto shrink-0 text-[12px] ${isUnread ? "text-accent" : "text-quiet"}`}>
+            {time}
+          </Text>
         </View>
         <View className="flex-row items-center gap-2">
-          <Text numberOfLines={2} className="flex-1 text-[13px] leading-[18px] text-quiet">
+          <Text numberOfLines={2} className="min-w-0 flex-1 text-[13px] leading-[18px] text-quiet">
             {row.snippet}
           </Text>
-          {Boolean(row.hasAttachments) && <Paperclip size={15} color={tokens.quiet} />}
-          {Boolean(row.starred) && <Star size={15} color={tokens.accent} fill={tokens.accent} />}
+          {row.hasAttachments && <Paperclip size={15} color={tokens.quiet} />}
+          {row.starred && <Star size={15} color={tokens.accent} fill={tokens.accent} />}
           {isUnread && (
             <View className="min-w-5 items-center rounded-full bg-accent px-1.5 py-0.5">
               <Text className="text-[12px] font-bold text-background">{row.unread}</Text>

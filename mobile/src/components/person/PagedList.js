@@ -1,14 +1,13 @@
+import { useBottomTabBarHeight } from "@react-navigation/bottom-tabs";
 import { useEffect, useMemo, useState } from "react";
 import { FlatList } from "react-native";
 import EmptyState from "../EmptyState";
 import LoadState from "../LoadState";
 
-/** Room for the tab bar, which floats over the end of the list. */
-const TAB_BAR_CLEARANCE = 96;
-
 /** A list over an RTK infinite query whose pages have `rows`. `empty` holds the props of its EmptyState. */
 const PagedList = ({ query, empty, ...listProps }) => {
   const { currentData, error, isFetching, hasNextPage, fetchNextPage, refetch } = query;
+  const tabBarHeight = useBottomTabBarHeight();
   const rows = useMemo(() => currentData?.pages.flatMap((page) => page.rows), [currentData]);
 
   // The list reports its end only once, and a request made during a refresh would be dropped.
@@ -30,7 +29,7 @@ const PagedList = ({ query, empty, ...listProps }) => {
       onEndReached={() => setWantedPages(pageCount + 1)}
       onEndReachedThreshold={1}
       ListFooterComponent={error || hasNextPage ? pending : null}
-      contentContainerStyle={{ paddingBottom: TAB_BAR_CLEARANCE }}
+      contentContainerStyle={{ paddingBottom: tabBarHeight + 16 }}
       {...listProps}
     />
   );

@@ -31,9 +31,9 @@ const sendingIdentities = (accounts) =>
     identities.filter(({ smtpMode }) => canSend || smtpMode === "custom"),
   );
 
-const ComposeForm = ({ draft, mode, inline, onHeight, onClose }) => {
+const ComposeForm = ({ draft, isStored, frame, onClose }) => {
   const form = useForm({ defaultValues: draft, resolver: checkDraft });
-  const keeper = useDraftKeeper({ draft, isStored: mode === "edit", form });
+  const keeper = useDraftKeeper({ draft, isStored, form });
   const { error, isCopying, send, close, attach } = useComposeActions({ form, keeper, onClose });
   const { data: accounts = [] } = useGetAccountsQuery();
   const identities = sendingIdentities(accounts);
@@ -50,7 +50,7 @@ const ComposeForm = ({ draft, mode, inline, onHeight, onClose }) => {
 
   return (
     <FormProvider {...form}>
-      <SheetFrame title={t(`compose.${mode}`)} inline={inline} onHeight={onHeight} onClose={close}>
+      <SheetFrame {...frame} onClose={close}>
         {error && (
           <View className="px-3 pb-2">
             <ErrorNotice error={error} />

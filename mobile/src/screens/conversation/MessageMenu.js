@@ -1,8 +1,20 @@
+import { Archive, FolderInput, Mail, MailOpen, Trash2 } from "lucide-react-native";
 import { useState } from "react";
 import ChoiceDialog from "../../components/ChoiceDialog";
+import { COMPOSE_ICONS } from "../../components/conversation/ReplyBar";
 import { useDeleteMail } from "../../hooks/useDeleteMail";
 import { t } from "../../i18n";
 import { useGetAccountsQuery } from "../../redux/endpoints/accountEndpoints";
+
+const ICONS = {
+  ...COMPOSE_ICONS,
+  read: MailOpen,
+  unread: Mail,
+  move: FolderInput,
+  archive: Archive,
+  delete: Trash2,
+  destroy: Trash2,
+};
 
 export const composeModes = (message) => (message.canReply ? ["reply", "replyAll", "forward"] : ["forward"]);
 
@@ -49,7 +61,7 @@ const MessageMenu = ({ message, scope, apply, onCompose, onClose }) => {
   return (
     <ChoiceDialog
       title={message.from.name || message.from.address || t("common.unknownSender")}
-      options={actions.map((key) => ({ key, label: t(`conversation.${key}`) }))}
+      options={actions.map((key) => ({ key, icon: ICONS[key], label: t(`conversation.${key}`) }))}
       onChoose={choose}
       onDismiss={onClose}
     />

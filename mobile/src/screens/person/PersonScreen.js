@@ -15,7 +15,7 @@ const PersonScreen = ({ route }) => {
 
   return (
     <>
-      <Screen>
+      <Screen edges={["top", "left", "right"]}>
         <PersonHeader
           person={person}
           onWrite={() => composer.open({ mode: "new", to: person.email, accountId: scope.accountId })}

@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import { LayoutGrid, List, MessagesSquare } from "lucide-react-native";
 import { Text } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { t } from "../../i18n";
 import tokens from "../../theme/tokens.json";
 import AttachmentGridTab from "./AttachmentGridTab";
@@ -26,37 +27,46 @@ const SCREEN_OPTIONS = {
       {children}
     </Text>
   ),
-  tabBarStyle: {
-    position: "absolute",
-    height: 66,
-    marginHorizontal: 8,
-    paddingTop: 6,
-    borderTopWidth: 0,
-    borderTopLeftRadius: 24,
-    borderTopRightRadius: 24,
-    backgroundColor: tokens.tabBar,
-  },
 };
 
-/** The screen around the tabs already keeps clear of the home bar. */
-const NO_INSETS = { bottom: 0, left: 0, right: 0 };
+const BAR_HEIGHT = 66;
+const BAR = {
+  position: "absolute",
+  marginHorizontal: 8,
+  paddingTop: 6,
+  borderTopWidth: 0,
+  borderTopLeftRadius: 24,
+  borderTopRightRadius: 24,
+  backgroundColor: tokens.tabBar,
+};
 
-const PersonTabs = ({ personId }) => (
-  <Tab.Navigator backBehavior="none" safeAreaInsets={NO_INSETS} screenOptions={SCREEN_OPTIONS}>
-    {TABS.map(({ name, component, label, Icon }) => (
-      <Tab.Screen
-        key={name}
-        name={name}
-        component={component}
-        initialParams={{ personId }}
-        options={{
-          title: t(label),
-          tabBarAccessibilityLabel: t(label),
-          tabBarIcon: ({ color }) => <Icon size={22} color={color} />,
-        }}
-      />
-    ))}
-  </Tab.Navigator>
-);
+/** The screen around the tabs keeps clear of the sides. */
+const NO_SIDE_INSETS = { left: 0, right: 0 };
+
+const PersonTabs = ({ personId }) => {
+  const tabBarStyle = { ...BAR, height: BAR_HEIGHT + useSafeAreaInsets().bottom };
+
+  return (
+    <Tab.Navigator
+      backBehavior="none"
+      safeAreaInsets={NO_SIDE_INSETS}
+      screenOptions={{ ...SCREEN_OPTIONS, tabBarStyle }}
+    >
+      {TABS.map(({ name, component, label, Icon }) => (
+        <Tab.Screen
+          key={name}
+          name={name}
+          component={component}
+          initialParams={{ personId }}
+          options={{
+            title: t(label),
+            tabBarAccessibilityLabel: t(label),
+            tabBarIcon: ({ color }) => <Icon size={22} color={color} />,
+          }}
+        />
+      ))}
+    </Tab.Navigator>
+  );
+};
 
 export default PersonTabs;
