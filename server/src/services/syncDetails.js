@@ -21,7 +21,10 @@ const startDetail = (uid, bodyStructure) => {
   const isFooterOnly = htmls.includes(texts[0]);
   const doubtful = images.filter((image) => files.includes(image));
   return {
-    ...{ uid, files, doubtful, snippet: "" },
+    uid,
+    files,
+    doubtful,
+    snippet: "",
     snippetReads: reads([...new Set(isFooterOnly ? htmls : [...texts, ...htmls])], SNIPPET_SIZES),
     imageReads: doubtful.length > 0 ? reads(htmls.filter(isHtml), IMAGE_SEARCH_SIZES) : [],
   };

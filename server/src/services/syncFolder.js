@@ -4,14 +4,12 @@ import { declaredCharset } from "../mailbox/parse/structure.js";
 import { needsCharset } from "../mailbox/parse/text.js";
 import { compareState, readState } from "./syncWindows.js";
 
-const NO_HEADERS = Buffer.alloc(0);
 const FLAG_FIELDS = Object.entries({ read: "\\Seen", starred: "\\Flagged", deleted: "\\Deleted" });
 
-const toMessage = ({ uid, internalDate, emailId, flags }, message, withFlags) => {
-  const arrivedAt = internalDate instanceof Date ? internalDate.getTime() : parseDate(internalDate || "");
+const toMessage = ({ uid, internalDate = "", serverId, flags }, message, withFlags) => {
   message.uid = uid;
-  message.arrivedAt = arrivedAt ?? message.sentAt ?? 0;
-  if (emailId && !message.messageId) message.serverId = emailId;
+  message.arrivedAt = parseDate(internalDate.trim()) ?? message.sentAt ?? 0;
+  if (serverId && !message.messageId) message.serverId = serverId;
   if (withFlags) for (const [field, flag] of FLAG_FIELDS) if (flags?.has(flag)) message[field] = true;
   return message;
 };
@@ -20,12 +18,12 @@ const readMessages = async (mailbox, place, { sinceUid, beforeUid = Infinity, li
   const withFlags = beforeUid === Infinity;
   const parse = createHeaderParser();
   const undecided = new Map();
-  const convert = (row, charset) => toMessage(row, parse(row.headers || NO_HEADERS, charset), withFlags);
+  const convert = (row, charset) => toMessage(row, parse(row.bytes, charset), withFlags);
 
   const { uidValidity, total, rows } = await mailbox.readHeaders({
     ...{ ...place, sinceUid, beforeUid, limit, withFlags },
     convert: (row) => {
-      if (row.headers && needsCharset(row.headers)) undecided.set(row.uid, row);
+      if (needsCharset(row.bytes)) undecided.set(row.uid, row);
       return convert(row);
     },
   });

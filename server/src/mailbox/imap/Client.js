@@ -22,6 +22,8 @@ export class Client extends ImapFlow {
   lastError;
   /** The open folder as it was when opened. See openFolder.js. */
   opened;
+  /** If set, shortens each line from the server before it is parsed. */
+  trimLine;
 
   #account;
 
@@ -93,6 +95,11 @@ export class Client extends ImapFlow {
   /** imapflow pages only under UIDONLY, but a MESSAGELIMIT holds without it too. */
   pagingLimit() {
     return this.messageLimit;
+  }
+
+  handleResponse(data) {
+    if (this.trimLine) data.payload = this.trimLine(data.payload);
+    return super.handleResponse(data);
   }
 
   async settleRequest(request, reply, hasTrailingData) {

@@ -1,4 +1,5 @@
 import { blamesMessage, commandError } from "./errors.js";
+import { fetchRows } from "./fetchRows.js";
 import { openFolder } from "./openFolder.js";
 import { liveUids } from "./search.js";
 import { uidBatches } from "./uidBatches.js";
@@ -19,32 +20,29 @@ export const messageFailure = async (client, fetch) => {
 
 /**
  * Calls `onRow` once for each of the ascending `uids` that the server can deliver. A failing batch is split
- * until only the message at fault is left; that one is tried with `lighter`, and then left out.
- *
- * `request` is `{ fetch(client, set, onRow), lighter? }`, where `lighter` is a function like `fetch`.
+ * until only the message at fault is left; that one is tried with the `lighter` query, and then left out.
  */
-export const fetchEach = async (pool, place, uids, request, onRow) => {
+export const fetchEach = async (pool, place, uids, [query, lighter], onRow) => {
   const missing = new Set(uids);
-  // Rows that nobody asked for, such as another client's flag change, come in between.
   const accept = (row) => missing.delete(row.uid) && onRow(row);
   const inFolder = (work) =>
     pool.run(place, async (client) => {
       await openFolder(client, { ...place, lastUid: uids.at(-1) });
       return work(client);
     });
-  const attempt = (batch, fetch) =>
+  const attempt = (batch, asked) =>
     inFolder((client) =>
       messageFailure(client, async () => {
-        for (const set of uidBatches(client, batch)) await fetch(client, set, accept);
+        for (const set of uidBatches(client, batch)) await fetchRows(client, { set }, asked, accept);
       }),
     );
 
   let failures = 0;
   const fetchApart = async (batch) => {
-    const failure = batch.length > 0 && (await attempt(batch, request.fetch));
+    const failure = batch.length > 0 && (await attempt(batch, query));
     const rest = failure ? batch.filter((uid) => missing.has(uid)) : [];
     if (batch.length === 1 && rest.length === 1) {
-      if (request.lighter) await attempt(rest, request.lighter);
+      if (lighter) await attempt(rest, lighter);
       if (missing.size === uids.length && ++failures > MAX_FAILURES) throw failure;
     } else if (rest.length > 0) {
       // Servers answer in order, so after some rows the first one missing is the likely cause.
@@ -54,13 +52,6 @@ export const fetchEach = async (pool, place, uids, request, onRow) => {
     }
   };
 
-  if (uids.length === 0 || !(await attempt(uids, request.fetch))) return;
+  if (uids.length === 0 || !(await attempt(uids, query))) return;
   await fetchApart(await inFolder((client) => liveUids(client, [...missing])));
 };
-
-/** A `fetch` for fetchEach from an imapflow query. `isAnswer(row)` tells its rows from unsolicited ones. */
-export const fetching =
-  (query, isAnswer) =>
-  async (client, set, onRow, { uid = true } = {}) => {
-    for await (const row of client.fetch(set, query, { uid })) if (row.uid && isAnswer(row)) onRow(row);
-  };

@@ -1,21 +1,21 @@
 import { LIMITS } from "../../../../common/limits.js";
 import { HEADER_FIELDS } from "../parse/headers.js";
-import { fetchEach, fetching, messageFailure } from "./fetchEach.js";
+import { fetchEach, messageFailure } from "./fetchEach.js";
+import { fetchRows } from "./fetchRows.js";
 import { openFolder } from "./openFolder.js";
 import { searchUids } from "./search.js";
 
 // A range that cannot hold more than this many times the limit is fetched without first listing it.
 const SLACK = 3;
 
-const hasHeaders = (row) => row.headers !== undefined;
-
-const headerRequest = (flags) => ({
-  fetch: fetching({ flags, internalDate: true, headers: HEADER_FIELDS }, hasHeaders),
-  lighter: fetching(
-    { flags, internalDate: true, bodyParts: [{ key: "header", maxLength: LIMITS.headerBytes + 1 }] },
-    hasHeaders,
-  ),
-});
+/** The usual query, and one for a message whose headers are too large to take in. */
+const headerQueries = (withFlags) => {
+  const shared = { names: ["INTERNALDATE", withFlags && "FLAGS"], withServerId: true, needs: "bytes" };
+  return [
+    { ...shared, fields: HEADER_FIELDS },
+    { ...shared, section: "header", maxLength: LIMITS.headerBytes + 1 },
+  ];
+};
 
 const rangeOf = (sinceUid, beforeUid) => `${sinceUid + 1}:${beforeUid === Infinity ? "*" : beforeUid - 1}`;
 
@@ -30,19 +30,20 @@ const newestLiveUids = async (client, { sinceUid, beforeUid, limit }) => {
   }
 };
 
-/** `[set, options]` for one FETCH that needs no search first, if there is one. */
+/** The range of one FETCH that needs no search first, if there is one. */
 const directRange = (client, { sinceUid, beforeUid, limit }) => {
   const { total, uidNext = Infinity } = client.opened;
-  if (sinceUid === 0 && beforeUid === Infinity && !client.messageLimit) {
-    return [`${Math.max(1, total - limit + 1)}:${total}`, { uid: false }];
+  if (client.messageLimit) return undefined;
+  if (sinceUid === 0 && beforeUid === Infinity) {
+    return { set: `${Math.max(1, total - limit + 1)}:${total}`, byNumber: true };
   }
   const width = Math.min(beforeUid, uidNext) - sinceUid - 1;
-  return Math.min(width, total) <= SLACK * limit ? [rangeOf(sinceUid, beforeUid)] : undefined;
+  return Math.min(width, total) <= SLACK * limit ? { set: rangeOf(sinceUid, beforeUid) } : undefined;
 };
 
 export const readHeaders = async (pool, { sinceUid, beforeUid, limit, withFlags, convert, ...asked }) => {
   const bounds = { sinceUid, beforeUid, limit };
-  const request = headerRequest(withFlags);
+  const queries = headerQueries(withFlags);
   const found = new Map();
   // "n:*" also returns the last message when its UID is below n.
   const keep = (row) => row.uid > sinceUid && row.uid < beforeUid && found.set(row.uid, convert(row));
@@ -52,9 +53,9 @@ export const readHeaders = async (pool, { sinceUid, beforeUid, limit, withFlags,
     const opened = await openFolder(client, { ...asked, lastUid: beforeUid - 1 });
     if (opened.total === 0 || limit === 0 || sinceUid + 1 >= beforeUid)
       return { ...opened, isComplete: true };
-    const [set, options] = directRange(client, bounds) ?? [];
-    const failure = set && (await messageFailure(client, () => request.fetch(client, set, keep, options)));
-    return { ...opened, isComplete: Boolean(set) && !failure && found.size <= limit };
+    const range = directRange(client, bounds);
+    const failure = range && (await messageFailure(client, () => fetchRows(client, range, queries[0], keep)));
+    return { ...opened, isComplete: Boolean(range) && !failure && found.size <= limit };
   });
   if (isComplete) return { uidValidity, total, rows: [...found.values()] };
 
@@ -64,6 +65,6 @@ export const readHeaders = async (pool, { sinceUid, beforeUid, limit, withFlags,
     return newestLiveUids(client, bounds);
   });
   const missing = wanted.filter((uid) => !found.has(uid));
-  await fetchEach(pool, place, missing, request, keep);
+  await fetchEach(pool, place, missing, queries, keep);
   return { uidValidity, total, rows: wanted.filter((uid) => found.has(uid)).map((uid) => found.get(uid)) };
 };

@@ -1,25 +1,13 @@
-import { fetchEach, fetching } from "./fetchEach.js";
+import { fetchEach } from "./fetchEach.js";
 
-/** Calls `onRow({ uid, bodyStructure?, bytes? })`, with up to `maxLength` bytes of part 1 if that is given. */
+const STRUCTURE = { names: ["BODYSTRUCTURE"], needs: "bodyStructure" };
+
+/** Calls `onRow({ uid, bodyStructure, bytes? })`, with up to `maxLength` bytes of part 1 if that is given. */
 export const readStructures = (pool, { uids, maxLength, onRow, ...place }) => {
-  const bodyParts = maxLength ? [{ key: "1", maxLength }] : [];
-  // imapflow drops a structure that is nested too deeply; such a row differs from a flag change by having no flags.
-  const isAnswer = (row) => Boolean(row.bodyStructure || row.bodyParts) || !row.flags;
-  const request = {
-    fetch: fetching({ bodyStructure: true, bodyParts }, isAnswer),
-    lighter: fetching({ bodyStructure: true }, isAnswer),
-  };
-  return fetchEach(pool, place, uids, request, ({ uid, bodyStructure, bodyParts: parts }) =>
-    onRow({ uid, bodyStructure, bytes: parts?.get("1") || undefined }),
-  );
+  const queries = maxLength ? [{ ...STRUCTURE, section: "1", maxLength }, STRUCTURE] : [STRUCTURE];
+  return fetchEach(pool, place, uids, queries, onRow);
 };
 
 /** Calls `onRow({ uid, bytes })` with up to `maxLength` bytes of a section, still transfer-encoded. */
-export const readSections = (pool, { uids, section, start = 0, maxLength, onRow, ...place }) => {
-  const fetch = fetching({ bodyParts: [{ key: section, start, maxLength }] }, (row) =>
-    row.bodyParts?.get(section),
-  );
-  return fetchEach(pool, place, uids, { fetch }, ({ uid, bodyParts }) =>
-    onRow({ uid, bytes: bodyParts.get(section) }),
-  );
-};
+export const readSections = (pool, { uids, section, start, maxLength, onRow, ...place }) =>
+  fetchEach(pool, place, uids, [{ section, start, maxLength, needs: "bytes" }], onRow);

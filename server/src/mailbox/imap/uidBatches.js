@@ -4,14 +4,15 @@ import { packUids } from "../../../../common/uidSet.js";
 const ROOMY = 7500;
 const CAUTIOUS = 650;
 
-/** Ascending `uids` as UID sets that are short enough for one command each. */
+const splitSet = (set, maxLength) => set.match(new RegExp(`\\d.{0,${maxLength}}(?=,|$)`, "g"));
+
+/** Ascending `uids` as UID sets that are short enough for one command each, and within any MESSAGELIMIT. */
 export const uidBatches = (client, uids) => {
   const maxLength = client.isDovecot || client.isGmail ? ROOMY : CAUTIOUS;
+  const maxCount = client.messageLimit || Infinity;
   const sets = [];
-  for (const range of uids.length > 0 ? packUids(uids).split(",") : []) {
-    if (sets.length > 0 && sets.at(-1).length + range.length < maxLength)
-      sets[sets.length - 1] += `,${range}`;
-    else sets.push(range);
+  for (let start = 0; start < uids.length; start += maxCount) {
+    sets.push(...splitSet(packUids(uids.slice(start, start + maxCount)), maxLength));
   }
   return sets;
 };

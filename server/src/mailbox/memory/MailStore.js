@@ -47,7 +47,7 @@ export class MailStore {
     return this.#file(folder, {
       ...(await storedMessage(raw)),
       flags: new Set(flags),
-      internalDate: new Date(date),
+      internalDate: new Date(date).toISOString(),
     });
   }
 

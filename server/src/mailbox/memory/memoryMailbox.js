@@ -29,7 +29,12 @@ const OPERATIONS = {
   readHeaders: (store, { sinceUid, beforeUid, limit, convert, ...place }) => {
     const { live, ...folder } = listFolder(store, place);
     const inRange = live.filter(({ uid }) => uid > sinceUid && uid < beforeUid);
-    return { ...folder, rows: inRange.slice(Math.max(0, inRange.length - limit)).map((row) => convert(row)) };
+    return {
+      ...folder,
+      rows: inRange
+        .slice(Math.max(0, inRange.length - limit))
+        .map((message) => convert({ ...message, bytes: message.headers })),
+    };
   },
 
   readStructures: (store, { maxLength = 0, onRow, ...request }) =>

@@ -26,7 +26,7 @@ const number = ({ content, childNodes, ...node }, part, sections) => {
   };
 };
 
-/** A raw message in the shape that imapflow gives, so that the same code reads both. */
+/** A raw message in the shape that a FETCH gives, so that the same code reads both. */
 export const storedMessage = async (raw) => {
   const bytes = Buffer.from(raw);
   const { text, html, attachments } = await PostalMime.parse(bytes);

@@ -18,6 +18,7 @@ const NOTES = {
   headers: "This message's headers are too large to show in full.",
   recipients: `Only the first ${LIMITS.recipients} recipients of each kind are shown.`,
   references: "This message refers to very many others. Only the first and the latest are linked.",
+  unreadable: "This message's headers could not be read.",
   stub: "Exchange could not convert this item for IMAP. Open it in Outlook.",
 };
 
@@ -67,7 +68,7 @@ export const createHeaderParser = () => {
   const seen = new Map();
   const addressesIn = (value) => seen.get(value) ?? seen.set(value, parseAddresses(value)).get(value);
 
-  return (bytes, charset) => {
+  const parse = (bytes, charset) => {
     const fields = libmime.decodeHeaders(decodeRawHeaders(bytes, charset));
     const message = {};
     addIds(message, fields);
@@ -84,5 +85,14 @@ export const createHeaderParser = () => {
     // A substring keeps its whole source alive, so let go of the huge one.
     seen.clear();
     return structuredClone({ ...message, note: NOTES.headers });
+  };
+
+  // The libraries may throw on input that nobody foresaw, and that must cost one message its headers at most.
+  return (bytes, charset) => {
+    try {
+      return parse(bytes, charset);
+    } catch {
+      return { note: NOTES.unreadable };
+    }
   };
 };

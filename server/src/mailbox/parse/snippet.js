@@ -7,8 +7,7 @@ import { decodeTransfer } from "./transferEncoding.js";
 const HIDDEN_TAGS = new Set(["style", "script", "title", "template", "xml", "svg"]);
 const INLINE_TAGS = new Set("a abbr b big code em font i mark s small span strong sub sup u wbr".split(" "));
 const QUOTE_CLASS = /gmail_quote|yahoo_quoted|moz-cite-prefix/;
-// Far more than a snippet, since much of it may be white space.
-const PLENTY = 8 * LIMITS.snippetLength;
+const PLENTY = 2 * LIMITS.snippetLength;
 
 /** The text of a part, from all its bytes or the first of them. */
 export const partText = (part, bytes, isWhole) => {
@@ -17,19 +16,24 @@ export const partText = (part, bytes, isWhole) => {
   return isWhole ? text : text.slice(0, -5);
 };
 
+const isQuote = (line = "") => line.startsWith(">");
+
+/** "On Monday, Ada <ada@one.test> wrote:" belongs to the quote that it opens. */
+const opensQuote = (line, next) => isQuote(next) && /[\d@].*:$|wrote:$/.test(line.slice(-200));
+
 const splitPlain = (text) => {
-  const lines = text.split("\n").filter((line) => line.trim());
-  const isQuote = (line = "") => /^\s*>/.test(line);
-  // "On Monday, Ada <ada@one.test> wrote:" belongs to the quote that it opens.
-  const opensQuote = (line, index) =>
-    isQuote(lines[index + 1]) && /[\d@].*:$|wrote:$/.test(line.trim().slice(-200));
-  return {
-    own: lines.filter((line, index) => !isQuote(line) && !opensQuote(line, index)).join(" "),
-    quoted: lines
-      .filter(isQuote)
-      .map((line) => line.replace(/^[\s>]+/, ""))
-      .join(" "),
-  };
+  const lines = text
+    .split("\n")
+    .map((line) => line.trim())
+    .filter(Boolean);
+  const split = { own: "", quoted: "" };
+  for (const [index, line] of lines.entries()) {
+    const kind = isQuote(line) ? "quoted" : "own";
+    if (split[kind].length > LIMITS.snippetLength || (kind === "own" && opensQuote(line, lines[index + 1])))
+      continue;
+    split[kind] += ` ${oneLine(line.replace(/^[\s>]+/, ""), LIMITS.snippetLength)}`.trimEnd();
+  }
+  return split;
 };
 
 const splitHtml = (html) => {
@@ -46,9 +50,9 @@ const splitHtml = (html) => {
   const parser = new Parser({
     onopentag: (name, attributes) => {
       if (!INLINE_TAGS.has(name)) add(" ");
-      const isQuote = name === "blockquote" || QUOTE_CLASS.test(attributes.class);
+      const isQuoted = name === "blockquote" || QUOTE_CLASS.test(attributes.class);
       const isHidden = HIDDEN_TAGS.has(name) || kinds.at(-1) === "hidden";
-      kinds.push(isHidden ? "hidden" : isQuote ? "quoted" : kinds.at(-1));
+      kinds.push(isHidden ? "hidden" : isQuoted ? "quoted" : kinds.at(-1));
       // The parser's cost grows with the square of the depth.
       if (kinds.length > 1000) parser.pause();
     },

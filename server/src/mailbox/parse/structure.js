@@ -80,7 +80,14 @@ export const readStructure = (root) => {
   };
 
   const { texts, htmls } = root ? visit(root, 0) : NO_BODY;
-  return { ...found, texts, htmls: htmls.some(isHtml) ? htmls : [] };
+  return {
+    parts: found.parts,
+    images: found.images,
+    files: found.files,
+    note: found.note,
+    texts,
+    htmls: htmls.some(isHtml) ? htmls : [],
+  };
 };
 
 /** The charset that the message declares for its text. */

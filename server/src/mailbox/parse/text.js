@@ -7,6 +7,8 @@ const VAGUE_CHARSET = /^$|utf-?8|ascii|unknown|default|undefined|ansi_x3|^(iso-8
 const JIS_ESCAPE = "\x1b$B";
 const ENCODED_WORD_START = /=\?([^?\s]+)\?([bq])\?/gi;
 const INVISIBLE = /[\u00ad\u200b\u202a-\u202e\u2060\u2066-\u2069\ufeff]|\u034f|(?<!\S)[\u200c-\u200f]+/g;
+const SPACES = /[\s\0-\x1f\x7f-\x9f]+/g;
+const UNTIDY = /[^ -~\xae-\u034e]| {2}/;
 
 /** True if the bytes hold more well-formed UTF-8 characters than broken ones, as a cut or damaged text does. */
 const isMostlyUtf8 = (bytes) => {
@@ -49,10 +51,7 @@ export const decodeWords = (value) => {
 
 /** One line of at most `maxLength` units, without control characters, padding marks or half a character. */
 export const oneLine = (text, maxLength) => {
-  const line = text
-    .replace(INVISIBLE, "")
-    .replace(/[\s\p{Cc}]{2,}|[^\S ]|\p{Cc}/gu, " ")
-    .trim();
+  const line = (UNTIDY.test(text) ? text.replace(INVISIBLE, "").replace(SPACES, " ") : text).trim();
   if (line.length <= maxLength) return line;
   return line
     .slice(0, maxLength)

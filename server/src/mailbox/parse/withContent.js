@@ -68,7 +68,7 @@ export const withContent = (mailbox) => {
       const parse = createHeaderParser();
       const { rows } = await mailbox.readHeaders({
         ...{ folder: sent.path, sinceUid: 0, beforeUid: Infinity, limit: RECENT_SENT, signal },
-        convert: ({ headers }) => headers && parse(headers).messageId,
+        convert: ({ bytes }) => parse(bytes).messageId,
       });
       return rows.includes(messageId.replace(/[<>]/g, ""));
     },
