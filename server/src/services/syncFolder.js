@@ -1,3 +1,4 @@
+import { LIMITS } from "../../../common/limits.js";
 import { parseDate } from "../mailbox/parse/date.js";
 import { createHeaderParser } from "../mailbox/parse/headers.js";
 import { declaredCharset } from "../mailbox/parse/structure.js";
@@ -23,7 +24,7 @@ const readMessages = async (mailbox, place, { sinceUid, beforeUid = Infinity, li
   const { uidValidity, total, rows } = await mailbox.readHeaders({
     ...{ ...place, sinceUid, beforeUid, limit, withFlags },
     convert: (row) => {
-      if (needsCharset(row.bytes)) undecided.set(row.uid, row);
+      if (row.bytes.length <= LIMITS.headerBytes && needsCharset(row.bytes)) undecided.set(row.uid, row);
       return convert(row);
     },
   });

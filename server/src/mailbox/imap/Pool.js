@@ -18,6 +18,7 @@ export class Pool {
   #wantsAll = false;
   #loginFailure;
   #backOff;
+  #closed;
 
   constructor(dial) {
     this.#dial = dial;
@@ -60,7 +61,8 @@ export class Pool {
   }
 
   close() {
-    this.#rejectWaiters(new ApiError("host_unreachable", { detail: "The connection was closed" }));
+    this.#closed = new ApiError("host_unreachable", { detail: "The connection was closed" });
+    this.#rejectWaiters(this.#closed);
     this.#live.forEach((client) => client.close());
   }
 
@@ -68,7 +70,7 @@ export class Pool {
     const retryAfterMs = this.#backOff ? this.#backOff.until - Date.now() : 0;
     if (retryAfterMs > 0)
       return new ApiError("temporarily_refused", { detail: this.#backOff.detail, retryAfterMs });
-    return this.#loginFailure;
+    return this.#closed ?? this.#loginFailure;
   }
 
   #note(error) {

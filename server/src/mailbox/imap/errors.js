@@ -4,10 +4,13 @@ import { refusesPasswords } from "../../core/microsoft.js";
 const MAX_BACK_OFF_MS = 60 * 60_000;
 const DEFAULT_BACK_OFF_MS = 60_000;
 
-// Dovecot: "NO [UNAVAILABLE] Maximum number of connections from user+IP exceeded".
+const BUSY_CODES = new Set(["UNAVAILABLE", "INUSE", "THROTTLED"]);
+const BUSY_TEXT = /again later|temporar|rate limit|bandwidth|busy/i;
+// Passing at a login, but lasting for a command ("Too many mailboxes", or a folder that cannot be read).
 // Gmail: "NO [ALERT] Too many simultaneous connections. (Failure)".
-const BUSY_CODES = new Set(["UNAVAILABLE", "INUSE", "LIMIT", "SERVERBUG", "THROTTLED"]);
-const BUSY_TEXT = /too many|maximum number|connection limit|again later|temporar|rate limit|bandwidth|busy/i;
+const CROWDED_CODES = new Set(["LIMIT", "SERVERBUG"]);
+const CROWDED_TEXT = /too many|maximum number|connection limit/i;
+// QQ lists every cause at once: "NO Login fail. … password is incorrect, … or system is busy".
 const WRONG_SECRET = /password|credentials/i;
 // Exchange answers a login before STARTTLS with "BAD Command received in Invalid state".
 const NO_PASSWORD_LOGIN = /login is disabled|in invalid state|(plain|clear) ?text.*(disallowed|disabled)/i;
@@ -28,8 +31,9 @@ export const connectionFault = (detail) => {
   return undefined;
 };
 
-const isBusy = ({ code, detail }) =>
-  BUSY_CODES.has(code) || (BUSY_TEXT.test(detail) && !WRONG_SECRET.test(detail));
+const isBusy = ({ code, detail }) => BUSY_CODES.has(code) || BUSY_TEXT.test(detail);
+
+const isCrowded = ({ code, detail }) => CROWDED_CODES.has(code) || CROWDED_TEXT.test(detail);
 
 /** `refusal` is `{ code, detail }` from a NO or BAD. */
 export const refusalError = (refusal = {}) =>
@@ -67,7 +71,9 @@ export const commandError = (error, client) => {
 const refusedLogin = (refusal, host) => {
   const { code, detail } = refusal;
   if (refusesPasswords({ host, reply: detail })) return new ApiError("microsoft_no_passwords", { detail });
-  if (isBusy(refusal)) return refusalError(refusal);
+  const isWrong = WRONG_SECRET.test(detail) && !BUSY_CODES.has(code);
+  if (!isWrong && (isBusy(refusal) || isCrowded(refusal)))
+    return new ApiError("temporarily_refused", { detail });
   const isUnsupported = code === "PRIVACYREQUIRED" || NO_PASSWORD_LOGIN.test(detail);
   return new ApiError(isUnsupported ? "login_unsupported" : "auth_failed", { detail });
 };
@@ -90,7 +96,8 @@ export const loginError = (error, client, host) => {
     const detail = client.capabilities.has("STARTTLS") ? "Choose STARTTLS or SSL as the security" : undefined;
     return new ApiError("login_unsupported", { detail });
   }
-  if (client.byeReason)
-    return connectionFault(client.byeReason) ?? refusalError({ detail: client.byeReason });
+  const detail = client.byeReason;
+  if (isCrowded({ detail })) return new ApiError("temporarily_refused", { detail });
+  if (detail) return connectionFault(detail) ?? refusalError({ detail });
   return new ApiError("host_unreachable", { detail: NETWORK_FAULTS[error.code] ?? error.message });
 };

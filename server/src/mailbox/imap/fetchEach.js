@@ -1,3 +1,4 @@
+import { ApiError } from "../../core/ApiError.js";
 import { blamesMessage, commandError } from "./errors.js";
 import { fetchRows } from "./fetchRows.js";
 import { openFolder } from "./openFolder.js";
@@ -21,8 +22,9 @@ export const messageFailure = async (client, fetch) => {
 /**
  * Calls `onRow` once for each of the ascending `uids` that the server can deliver. A failing batch is split
  * until only the message at fault is left; that one is tried with the `lighter` query, and then left out.
+ * `hasDelivered` says that the server has just delivered other messages of this folder.
  */
-export const fetchEach = async (pool, place, uids, [query, lighter], onRow) => {
+export const fetchEach = async (pool, { hasDelivered, ...place }, uids, [query, lighter], onRow) => {
   const missing = new Set(uids);
   const accept = (row) => missing.delete(row.uid) && onRow(row);
   const inFolder = (work) =>
@@ -43,7 +45,8 @@ export const fetchEach = async (pool, place, uids, [query, lighter], onRow) => {
     const rest = failure ? batch.filter((uid) => missing.has(uid)) : [];
     if (batch.length === 1 && rest.length === 1) {
       if (lighter) await attempt(rest, lighter);
-      if (missing.size === uids.length && ++failures > MAX_FAILURES) throw failure;
+      const isHopeless = !hasDelivered && missing.size === uids.length && ++failures > MAX_FAILURES;
+      if (isHopeless) throw new ApiError("server_refused", failure.extra);
     } else if (rest.length > 0) {
       // Servers answer in order, so after some rows the first one missing is the likely cause.
       const cut = rest.length < batch.length ? 1 : rest.length >> 1;

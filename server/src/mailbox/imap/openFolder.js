@@ -1,6 +1,8 @@
 import { normalizePath } from "imapflow/lib/tools.js";
 import { ApiError } from "../../core/ApiError.js";
 import { checkUidValidity } from "../parse/uidValidity.js";
+import { refusalError } from "./errors.js";
+import { listFolders } from "./listFolders.js";
 
 const select = async (client, folder, writable) => {
   client.opened = undefined;
@@ -8,13 +10,13 @@ const select = async (client, folder, writable) => {
   const path = normalizePath(client, folder);
   if (!client.folders.has(path)) client.folders.set(path, { path });
   try {
-    return await client.mailboxOpen(folder, { readOnly: !writable });
+    // Not mailboxOpen, whose check for a missing folder takes any refusal for one under an "INBOX." prefix.
+    return await client.run("SELECT", folder, { readOnly: !writable });
   } catch (error) {
-    const detail = error.responseText;
-    if (error.mailboxMissing && !client.refusal) throw new ApiError("folder_missing", { detail });
-    // imapflow's check for a missing folder has replaced the refusal with its own OK.
-    if (error.responseStatus) client.refusal = { code: error.serverResponseCode, detail };
-    throw error;
+    if (!error.responseStatus || !client.refusal) throw error;
+    const refused = refusalError(client.refusal);
+    if ((await listFolders(client)).some((other) => other.path === path)) throw refused;
+    throw new ApiError("folder_missing", refused.extra);
   }
 };
 

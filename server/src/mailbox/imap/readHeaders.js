@@ -65,6 +65,6 @@ export const readHeaders = async (pool, { sinceUid, beforeUid, limit, withFlags,
     return newestLiveUids(client, bounds);
   });
   const missing = wanted.filter((uid) => !found.has(uid));
-  await fetchEach(pool, place, missing, queries, keep);
+  await fetchEach(pool, { ...place, hasDelivered: found.size > 0 }, missing, queries, keep);
   return { uidValidity, total, rows: wanted.filter((uid) => found.has(uid)).map((uid) => found.get(uid)) };
 };

@@ -1,6 +1,7 @@
 import libmime from "libmime";
 import { LIMITS } from "../../../../common/limits.js";
 import { parseAddresses } from "./addresses.js";
+import { clipHeaders } from "./clipHeaders.js";
 import { parseDate } from "./date.js";
 import { decodeRawHeaders, decodeWords, oneLine } from "./text.js";
 
@@ -12,6 +13,8 @@ export const HEADER_FIELDS = [
 ];
 
 const ID_LENGTH = 998;
+// libmime drops a whole field that holds one of these.
+const LINE_SEPARATORS = /[\u2028\u2029]/g;
 const EXCHANGE_STUB = /^Retrieval using the IMAP4 protocol failed/;
 
 const NOTES = {
@@ -34,7 +37,9 @@ const addIds = (message, fields) => {
   const messageId = parseIds(ownId)[0] ?? /^[^\s<>]{1,998}$/.exec(ownId)?.[0];
   if (messageId) message.messageId = messageId;
 
-  const inReplyTo = fields["in-reply-to"] && parseIds(fields["in-reply-to"][0])[0];
+  // Old mailers name the author first: Message from Ada <ada@one.test> of "Monday" <id@one.test>.
+  const replyHeader = fields["in-reply-to"]?.[0];
+  const inReplyTo = replyHeader && parseIds(replyHeader).at(replyHeader.startsWith("<") ? 0 : -1);
   if (inReplyTo) message.inReplyTo = inReplyTo;
 
   const references = fields.references ? parseIds(fields.references.join(" ")) : [];
@@ -45,16 +50,12 @@ const addIds = (message, fields) => {
   if (references.length > 0) message.references = references;
 };
 
-/** Cut between two entries, so that no half address becomes a person. */
-const clipList = (value) =>
-  value.length <= LIMITS.headerBytes ? value : value.slice(0, value.lastIndexOf(",", LIMITS.headerBytes) + 1);
-
 const addPeople = (message, fields, addressesIn) => {
-  const from = fields.from && addressesIn(fields.from[0].slice(0, LIMITS.headerBytes))[0];
+  const from = fields.from && addressesIn(fields.from[0])[0];
   if (from) message.from = from;
   for (const [key, field] of ADDRESS_FIELDS) {
     if (!fields[field]) continue;
-    const list = addressesIn(clipList(fields[field].join(", ")));
+    const list = addressesIn(fields[field].join(", "));
     if (list.length > LIMITS.recipients) message.note = NOTES.recipients;
     if (list.length > 0) message[key] = list.slice(0, LIMITS.recipients);
   }
@@ -69,7 +70,7 @@ export const createHeaderParser = () => {
   const addressesIn = (value) => seen.get(value) ?? seen.set(value, parseAddresses(value)).get(value);
 
   const parse = (bytes, charset) => {
-    const fields = libmime.decodeHeaders(decodeRawHeaders(bytes, charset));
+    const fields = libmime.decodeHeaders(decodeRawHeaders(bytes, charset).replace(LINE_SEPARATORS, " "));
     const message = {};
     addIds(message, fields);
     addPeople(message, fields, addressesIn);
@@ -81,16 +82,14 @@ export const createHeaderParser = () => {
     if (sentAt !== undefined) message.sentAt = sentAt;
 
     if (!message.from && EXCHANGE_STUB.test(subject)) message.note = NOTES.stub;
-    if (bytes.length <= LIMITS.headerBytes) return message;
-    // A substring keeps its whole source alive, so let go of the huge one.
-    seen.clear();
-    return structuredClone({ ...message, note: NOTES.headers });
+    return message;
   };
 
   // The libraries may throw on input that nobody foresaw, and that must cost one message its headers at most.
   return (bytes, charset) => {
     try {
-      return parse(bytes, charset);
+      if (bytes.length <= LIMITS.headerBytes) return parse(bytes, charset);
+      return { ...parse(clipHeaders(bytes, HEADER_FIELDS), charset), note: NOTES.headers };
     } catch {
       return { note: NOTES.unreadable };
     }

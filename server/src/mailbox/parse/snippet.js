@@ -80,8 +80,8 @@ export const makeSnippet = (part, text) => {
 
 /** The Content-IDs that the HTML refers to, in lower case. */
 export const embeddedIds = (html) =>
-  (html.match(/(?<=[=(]\s{0,9}["']?cid:)[^"'\s<>)]+/gi) ?? []).flatMap((reference) => {
-    const id = reference.replaceAll("&amp;", "&");
+  (html.match(/(?<=[=(]\s{0,9}(?:["']|&quot;)?cid:)[^"'\s<>)]+/gi) ?? []).flatMap((reference) => {
+    const id = reference.replace(/&quot;$/, "").replaceAll("&amp;", "&");
     const unescaped = id.replace(/%([0-9a-f]{2})/gi, (_, hex) => String.fromCharCode(parseInt(hex, 16)));
     return [id.toLowerCase(), unescaped.toLowerCase()];
   });
