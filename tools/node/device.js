@@ -11,15 +11,15 @@ export const secretsIn = (map) => ({
 });
 
 /** The app's own mail client, running in Node. */
-export const openDevice = async ({ file = ":memory:", filesDir, secrets = new Map(), ...options }) => {
-  const database = options.database ?? openDatabase(file);
+export const openDevice = async ({ file = ":memory:", filesDir, secrets = new Map(), wrap, ...options }) => {
+  const database = openDatabase(file);
   const client = await createMailClient({
     fetch,
     secrets: secretsIn(secrets),
     files: openFiles(filesDir),
     newId: randomUUID,
+    database: wrap?.(database) ?? database,
     ...options,
-    database,
   });
   const close = async () => {
     await client.close();

@@ -13,6 +13,7 @@ export const formatParty = ([address, name]) => {
     : `${name} <${address}>`;
 };
 
+const SURNAME = /^(\p{Ll}{2,3} )*\p{Lu}[\p{L}'’ -]*$/u;
 const TOKEN = /"((?:\\.|[^"\\])*)"|<([^<>]*)>|([,;\n、，；])|([^\s,;<"、，；]+|[<"])/g;
 
 /**
@@ -22,31 +23,21 @@ const TOKEN = /"((?:\\.|[^"\\])*)"|<([^<>]*)>|([,;\n、，；])|([^\s,;<"、，�
 export const readRecipients = (typed) => {
   const recipients = [];
   const invalid = [];
-  let words = [];
+  const words = [];
 
   const add = (written, name) => {
     const address = cleanAddress(written);
     if (canWriteTo(address)) recipients.push({ name: oneLine(name), address });
     else invalid.push(written.trim());
   };
-  const takeWords = () => {
-    const text = words
-      .join(" ")
-      .replace(/ ,/g, ",")
-      .replace(/^[, ]+|[, ]+$/g, "");
-    words = [];
-    return text;
-  };
-  const refuseWords = () => {
-    const text = takeWords();
-    if (text) invalid.push(text);
-  };
+  const takeWords = () => words.splice(0).join(" ");
+  const refuseWords = () => words.length && invalid.push(takeWords().replace(/,$/, ""));
 
   const tokens = [...cleanText(typed).matchAll(TOKEN)];
   tokens.forEach(([, quoted, bracketed, separator, word], index) => {
     if (quoted !== undefined) words.push(quoted.replace(/\\(.)/g, "$1"));
     else if (bracketed !== undefined) add(bracketed, takeWords());
-    else if (separator === ",") words.push(",");
+    else if (separator === "," && SURNAME.test(words.join(" "))) words.push(`${takeWords()},`);
     else if (separator) refuseWords();
     else if (!word.includes("@")) words.push(word);
     else if (cleanAddress(tokens[index + 1]?.[2]) !== cleanAddress(word)) {
