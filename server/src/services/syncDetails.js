@@ -13,10 +13,7 @@ const isHtml = (part) => part.mimeType === "text/html";
 const startDetail = (uid, bodyStructure) => {
   const { texts, htmls, images, files } = readStructure(bodyStructure);
   const reads = (parts, sizes) =>
-    parts
-      .filter((part) => part.encodedBytes > 0)
-      .slice(0, PARTS_TRIED)
-      .map((part) => ({ part, sizes }));
+    parts.filter((part) => part.encodedBytes > 0).map((part) => ({ part, sizes }));
   // Plain text is cheaper, unless it is no alternative but a part beside the HTML, such as a list's footer.
   const isFooterOnly = htmls.includes(texts[0]);
   const doubtful = images.filter((image) => files.includes(image));
@@ -25,7 +22,10 @@ const startDetail = (uid, bodyStructure) => {
     files,
     doubtful,
     snippet: "",
-    snippetReads: reads([...new Set(isFooterOnly ? htmls : [...texts, ...htmls])], SNIPPET_SIZES),
+    snippetReads: reads([...new Set(isFooterOnly ? htmls : [...texts, ...htmls])], SNIPPET_SIZES).slice(
+      0,
+      PARTS_TRIED,
+    ),
     imageReads: doubtful.length > 0 ? reads(htmls.filter(isHtml), IMAGE_SEARCH_SIZES) : [],
   };
 };

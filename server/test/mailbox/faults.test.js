@@ -136,3 +136,16 @@ it("ends a download with an error when its message goes halfway", async () => {
   const file = await box.mailbox.openPart({ ...(await box.place()), uid, partId: "2" });
   await assert.rejects(buffer(file), { code: "message_missing" });
 });
+
+it("downloads a whole file from a server that caps its answers, or overstates sizes", async () => {
+  const request = { ...(await box.place()), uid: 1, partId: "1" };
+  const download = async () => String(await buffer(await box.mailbox.openPart(request)));
+  server.switches.intercept = ({ name, args }, _session, next) =>
+    next({ name, args: args.replace(/\.\d+>/, ".3>") });
+  assert.equal(await download(), "Hello.\r\n");
+  on(/BODYSTRUCTURE/, async (next) =>
+    mapLines(await next(), (line) => line.replace('"7bit" 8', '"7bit" 900')),
+  );
+  assert.equal((await box.mailbox.readParts(request)).texts[0].sizeBytes, 900);
+  assert.equal(await download(), "Hello.\r\n");
+});

@@ -5,6 +5,7 @@ import { readStructure } from "./structure.js";
 import { transferDecoder } from "./transferEncoding.js";
 
 const CHUNK_BYTES = 1024 * 1024;
+const NOTHING = Buffer.alloc(0);
 const RECENT_SENT = 200;
 
 /** Adds the methods that every mailbox builds in the same way from its basic reads. */
@@ -31,12 +32,22 @@ export const withContent = (mailbox) => {
   const readChunk = async (message, { section }, start) =>
     (await readOne(mailbox.readSections, { ...message, section, start, maxLength: CHUNK_BYTES })).bytes;
 
+  /** After a short chunk: the server may cap what it sends at once, or its size may have been too high. */
+  const readRest = async ({ uid, ...place }, { section }, start, first) => {
+    let rest = NOTHING;
+    const onRow = ({ bytes }) => (rest = bytes);
+    await mailbox.readSections({ ...place, uids: [uid], section, start, maxLength: CHUNK_BYTES, onRow });
+    // A server that ignores ranges sends the whole part again.
+    return start === first.length && rest.equals(first) ? NOTHING : rest;
+  };
+
   // A connection is taken for each chunk alone, so that a slow phone does not hold one.
   async function* chunksOf(message, part, first) {
     let [chunk, size] = [first, first.length];
     yield chunk;
-    while (chunk.length === CHUNK_BYTES && size !== part.encodedBytes) {
-      chunk = await readChunk(message, part, size);
+    while (size !== part.encodedBytes && chunk.length > 0 && chunk.length <= CHUNK_BYTES) {
+      if (chunk.length === CHUNK_BYTES) chunk = await readChunk(message, part, size);
+      else chunk = size < part.encodedBytes ? await readRest(message, part, size, first) : NOTHING;
       size += chunk.length;
       yield chunk;
     }
@@ -55,7 +66,7 @@ export const withContent = (mailbox) => {
     openPart: async ({ partId, ...message }) => {
       const part = (await structureOf(message)).parts.find((other) => other.partId === partId);
       if (!part) throw new ApiError("message_missing", { detail: "The message has no such part" });
-      const first = part.encodedBytes > 0 ? await readChunk(message, part, 0) : Buffer.alloc(0);
+      const first = part.encodedBytes > 0 ? await readChunk(message, part, 0) : NOTHING;
       const chunks = Readable.from(chunksOf(message, part, first), { objectMode: false });
       // The pipeline hands any error to the stream that is returned.
       return pipeline(chunks, transferDecoder(part.encoding), () => {});
