@@ -1,0 +1,3 @@
+import { ensureNpmPackages } from "./setup/packages.js";
+
+ensureNpmPackages();
