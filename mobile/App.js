@@ -25,7 +25,7 @@ const App = () => {
       .finally(SplashScreen.hide);
     return () => {
       starting.then(
-        ({ client }) => client.close(),
+        ({ stop }) => stop(),
         () => {},
       );
     };

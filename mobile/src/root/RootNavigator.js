@@ -1,4 +1,5 @@
 import { NavigationContainer } from "@react-navigation/native";
+import { useDeferredValue } from "react";
 import { t } from "../i18n";
 import { useGetAccountsQuery } from "../redux/endpoints/accountEndpoints";
 import MailStack from "../stack/MailStack";
@@ -8,9 +9,11 @@ import { navigationTheme } from "../theme/navigationTheme";
 const DOCUMENT_TITLE = { formatter: () => t("common.appName") };
 
 const RootNavigator = () => {
-  const { hasAccount } = useGetAccountsQuery(undefined, {
-    selectFromResult: ({ data }) => ({ hasAccount: data?.length > 0 }),
+  const accounts = useGetAccountsQuery(undefined, {
+    selectFromResult: ({ data }) => ({ exist: data.length > 0 }),
   });
+  // The first sync is under way as People mounts, so it is rendered in slices.
+  const hasAccount = useDeferredValue(accounts.exist);
 
   // The key starts each stack afresh: both have an Add Account route, which would otherwise stay open.
   return (

@@ -4,6 +4,7 @@ import { openDatabase } from "../platform/database";
 import { files } from "../platform/files";
 import { secrets } from "../platform/secrets";
 import { accountApi } from "../redux/endpoints/accountEndpoints";
+import { mailApi } from "../redux/mailApi";
 import { createStore } from "../redux/store";
 import { createMailClient } from "../sync/mailClient";
 
@@ -19,5 +20,9 @@ export const startApp = async () => {
   });
   const store = await createStore(client);
   await store.dispatch(accountApi.endpoints.getAccounts.initiate()).unwrap();
-  return { client, store };
+  const stop = async () => {
+    await client.close();
+    store.dispatch(mailApi.util.resetApiState());
+  };
+  return { client, store, stop };
 };

@@ -9,8 +9,9 @@ import tokens from "../../theme/tokens.json";
 
 const offlineText = (accounts, isOnline) => {
   const emails = accounts.filter(({ status }) => status === "offline").map(({ email }) => email);
-  if (!isOnline || emails.length === accounts.length) return t("banner.offline");
-  return emails.length > 0 && t("banner.accountsOffline", { emails });
+  if (!isOnline) return t("banner.offline");
+  if (emails.length === 0) return null;
+  return t(emails.length === accounts.length ? "banner.offline" : "banner.accountsOffline", { emails });
 };
 
 const totalProgress = (accounts) => {
