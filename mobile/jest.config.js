@@ -1,5 +1,6 @@
 const project = (platform) => {
-  const preset = require(`jest-expo/${platform}/jest-preset`);
+  // Jest warns of watch plugins inside a project.
+  const { watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);
   return {
     ...preset,
     testMatch: ["<rootDir>/test/**/*.test.js"],
@@ -14,7 +15,7 @@ const project = (platform) => {
   };
 };
 
-// The config file is named so that it also covers ../common and ../tools.
+// The config file is named so that it also covers ../common.
 const babelOptions = (platform) => ({
   configFile: require.resolve("./babel.config.js"),
   caller: { name: "metro", bundler: "metro", platform },
