@@ -1,6 +1,7 @@
 import { button, chooseScope, field, personRow } from "./support/app.js";
 import { expect, test } from "./support/fixtures.js";
-import { act, cards, onServer, openConversation, openPerson, row, sheet } from "./support/reading.js";
+import { onServer } from "./support/mail.js";
+import { act, cards, openConversation, openPerson, row, sheet } from "./support/reading.js";
 
 const SEEN = ["\\Seen"];
 
@@ -71,8 +72,21 @@ test("a long thread starts at its first unread message, and fetches only open bo
   await expect(cards(page).first()).toHaveText(/ada@one\.test.*Stop 1\./);
 });
 
+test("a person's conversations load page by page", async ({ page, user }) => {
+  await openPerson(
+    page,
+    user,
+    Array.from({ length: 120 }, (_, index) => ({ subject: `Topic ${index}` })),
+  );
+  await row(page, "Topic 119").hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 2000);
+    expect(await row(page, "Topic 0").count()).toBe(1);
+  }).toPass({ intervals: [100] });
+});
+
 test("opening marks read, while a star and Mark unread stick", async ({ page, user }) => {
-  const flags = async () => (await onServer(user, "INBOX"))[0].flags;
+  const flags = async () => (await onServer(user, "INBOX")).Hello;
   await openConversation(page, user, [{}]);
   await expect.poll(flags).toEqual(SEEN);
 
@@ -88,8 +102,7 @@ test("archive, move and delete reach the server, and deleting from Trash asks fi
   page,
   user,
 }) => {
-  const subjectsIn = (folder) =>
-    expect.poll(async () => (await onServer(user, folder)).map((one) => one.subject));
+  const subjectsIn = (folder) => expect.poll(async () => Object.keys(await onServer(user, folder)));
   await openPerson(page, user, [{ subject: "Keep" }, { subject: "Spam" }, { subject: "Bin" }]);
 
   for (const [subject, action, folder] of [

@@ -12,7 +12,8 @@ import {
   openSettings,
 } from "./support/app.js";
 import { expect, test } from "./support/fixtures.js";
-import { attach, cards, compose, onServer, parsed, row, sheet } from "./support/reading.js";
+import { onServer } from "./support/mail.js";
+import { attach, cards, compose, parsed, row, sheet } from "./support/reading.js";
 
 const MAIL = { To: "Bo Chen <bo@two.test>", Subject: "Plans", Message: "See you." };
 
@@ -64,7 +65,7 @@ test("Offline send", async ({ page, user, smtp, context }) => {
   await context.setOffline(false);
   await expect(cards(page)).toHaveText(/^Sent/);
   expect(smtp.deliveries).toHaveLength(1);
-  await expect.poll(() => onServer(user, "Sent")).toEqual([{ subject: "Plans", flags: ["\\Seen"] }]);
+  await expect.poll(() => onServer(user, "Sent")).toEqual({ Plans: ["\\Seen"] });
   await button(page, "Back").click();
   await chooseScope(page, `Sent in ${user.email}`);
   await expectPeople(page, ["Bo Chen"]);
@@ -93,7 +94,8 @@ test("a reload with mail queued sends it once, with its attachment", async ({ pa
   expect(smtp.deliveries).toHaveLength(1);
   const [{ content }] = (await parsed(smtp.deliveries[0])).attachments;
   expect([...new Uint8Array(content)]).toEqual([0, 1, 255]);
-  await expect.poll(() => onServer(user, "Sent")).toHaveLength(1);
+  await expect.poll(() => onServer(user, "Sent")).toEqual({ Plans: ["\\Seen"] });
+  expect(await (await user.client()).status("Sent", { messages: true })).toMatchObject({ messages: 1 });
 });
 
 test("a failed send shows the server's words, and refused recipients are named", async ({

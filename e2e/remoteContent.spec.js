@@ -31,7 +31,7 @@ const withRefresh = (url) =>
 const CONTROLS = { "/control": remoteMail, "/control-with-refresh": withRefresh };
 
 const test = base.extend({
-  listener: async ({}, use) => {
+  listener: async ({ started }, use) => {
     const paths = new Set();
     const server = createServer((request, response) => {
       paths.add(request.url);
@@ -40,9 +40,8 @@ const test = base.extend({
       response.end(control?.(`http://${request.headers.host}`) ?? samplePng());
     });
     await once(server.listen(0, "127.0.0.1"), "listening");
+    await started({ stop: () => server.close().closeAllConnections() });
     await use({ url: `http://127.0.0.1:${server.address().port}`, paths: () => [...paths].sort() });
-    server.closeAllConnections();
-    server.close();
   },
 });
 

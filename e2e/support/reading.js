@@ -1,21 +1,13 @@
 /** What a person does on Person, Conversation, the compose sheet and Outbox. */
 import PostalMime from "postal-mime";
-import { makeMail } from "../../testkit/mail.js";
 import { addAccount, button, field, personRow } from "./app.js";
-
-/** Puts mail in the user's mailbox, a minute apart in the given order. Each may name its `folder` and `flags`. */
-export const deliver = async (user, mails) => {
-  for (const [index, { folder = "INBOX", flags, ...fields }] of mails.entries()) {
-    const date = new Date(Date.UTC(2026, 1, 10, 9, index));
-    await user.append(folder, await makeMail({ to: user.email, date, ...fields }), { flags, date });
-  }
-};
+import { receive } from "./mail.js";
 
 /** The button whose label begins with this name. */
 export const row = (page, name) => page.getByRole("button", { name: new RegExp(`^${name},`) });
 
 export const openPerson = async (page, user, mails, name = "Ada Lind") => {
-  await deliver(user, mails);
+  await receive(user, mails);
   await addAccount(page, user);
   await personRow(page, name).click();
 };
@@ -56,15 +48,3 @@ export const attach = async (page, files) => {
 };
 
 export const parsed = ({ raw }) => PostalMime.parse(raw);
-
-/** What the server holds in a folder: `{ subject, flags }` for each message. */
-export const onServer = async (user, folder) => {
-  const imap = await user.client();
-  const { exists } = await imap.mailboxOpen(folder, { readOnly: true });
-  const messages = exists ? await imap.fetchAll("1:*", { envelope: true, flags: true }) : [];
-  await imap.logout();
-  return messages.map(({ envelope, flags }) => ({
-    subject: envelope.subject,
-    flags: [...flags].filter((flag) => flag !== "\\Recent").sort(),
-  }));
-};

@@ -3,6 +3,7 @@ import { View } from "react-native";
 import { WebView } from "react-native-webview";
 import tokens from "../theme/tokens.json";
 import { MAX_HEIGHT, MIN_SCALE, mailDocument } from "./mailDocument";
+import { useWebViewRevival } from "./useWebViewRevival";
 
 /**
  * A web view tells its content's height only through JavaScript, so the engine stays on. The page's policy
@@ -39,6 +40,7 @@ const isOwnPage = ({ url }) => url === "about:blank";
 
 const HtmlView = ({ html, allowImages, onWhite, label, initialHeight, onLink }) => {
   const [height, setHeight] = useState(initialHeight);
+  const revival = useWebViewRevival();
   const source = useMemo(
     () => ({ html: mailDocument({ html, allowImages, onWhite }) }),
     [html, allowImages, onWhite],
@@ -53,6 +55,8 @@ const HtmlView = ({ html, allowImages, onWhite, label, initialHeight, onLink }) 
   return (
     <View testID="mail-frame" style={{ height: Math.min(height, MAX_HEIGHT) }}>
       <WebView
+        key={revival.key}
+        {...revival.handlers}
         accessibilityLabel={label}
         style={{ backgroundColor: onWhite ? tokens.paper : tokens.surface }}
         source={source}

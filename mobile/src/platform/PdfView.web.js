@@ -13,7 +13,15 @@ const PdfView = ({ uri, label, onError }) => {
     return () => void typed.then(URL.revokeObjectURL, () => {});
   }, [uri, onError]);
 
-  return source && <iframe title={label} src={source} style={{ flex: 1, border: 0, width: "100%" }} />;
+  return (
+    source && (
+      <iframe
+        title={label}
+        src={`${source}#navpanes=0&view=FitH`}
+        style={{ flex: 1, border: 0, width: "100%" }}
+      />
+    )
+  );
 };
 
 export default PdfView;

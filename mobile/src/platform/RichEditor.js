@@ -2,6 +2,7 @@ import { useImperativeHandle, useRef } from "react";
 import { RichEditor as PellEditor } from "react-native-pell-rich-editor";
 import { pageFont } from "../theme/pageFont";
 import tokens from "../theme/tokens.json";
+import { useWebViewRevival } from "./useWebViewRevival";
 
 const EDITOR_STYLE = {
   backgroundColor: tokens.surface,
@@ -14,10 +15,11 @@ const EDITOR_STYLE = {
 /**
  * Grows with its text. `ref.format(name)` toggles bold, italic, underline or unorderedList; `onFormats` gets the
  * names that hold at the caret, and `onCaret` the caret's distance from the top of the parent view.
+ * `html` is read only when the page loads, so the latest text comes back after a revival.
  */
 const RichEditor = ({
   ref,
-  initialHtml,
+  html,
   label,
   placeholder,
   minHeight,
@@ -28,6 +30,7 @@ const RichEditor = ({
   onBlur,
 }) => {
   const editor = useRef(null);
+  const revival = useWebViewRevival();
   useImperativeHandle(ref, () => ({
     format: (name) => {
       editor.current.showAndroidKeyboard();
@@ -37,10 +40,12 @@ const RichEditor = ({
 
   return (
     <PellEditor
+      key={revival.key}
+      {...revival.handlers}
       ref={editor}
       accessibilityLabel={label}
       editorStyle={EDITOR_STYLE}
-      initialContentHTML={initialHtml}
+      initialContentHTML={html}
       initialHeight={minHeight}
       initialFocus={autoFocus}
       placeholder={placeholder}

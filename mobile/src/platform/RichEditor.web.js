@@ -21,10 +21,9 @@ const insertAsText = (event, data) => {
 };
 
 /** The browser's editable element, which is also what the phone's editor wraps. */
-const RichEditor = ({ ref, initialHtml, label, placeholder, minHeight, autoFocus, onChange, onFormats }) => {
+const RichEditor = ({ ref, html, label, placeholder, minHeight, autoFocus, onChange, onFormats }) => {
   const field = useRef(null);
-  const [content] = useState({ __html: initialHtml });
-  const [isBlank, setIsBlank] = useState(!initialHtml);
+  const [content] = useState({ __html: html });
 
   const reportFormats = () =>
     onFormats(Object.keys(COMMANDS).filter((name) => document.queryCommandState(COMMANDS[name])));
@@ -41,15 +40,11 @@ const RichEditor = ({ ref, initialHtml, label, placeholder, minHeight, autoFocus
     if (autoFocus) field.current.focus();
   }, [autoFocus]);
 
-  const onInput = () => {
-    const html = field.current.innerHTML.replace(/^<br>$/, "");
-    setIsBlank(!html);
-    onChange(html);
-  };
+  const onInput = () => onChange(field.current.innerHTML.replace(/^<br>$/, ""));
 
   return (
     <div style={{ position: "relative" }}>
-      {isBlank && (
+      {!html && (
         <div aria-hidden style={{ ...TEXT_STYLE, position: "absolute", color: tokens.quiet }}>
           {placeholder}
         </div>

@@ -1,6 +1,7 @@
 /** A blob URL has the app's origin. With this type a browser never runs one as HTML or SVG. */
 const INERT_TYPE = "application/octet-stream";
 
+/** Key to `{ uri, blob }`, for each file that has been given a URL. */
 const opened = new Map();
 
 const store = () => caches.open("mail-files");
@@ -28,8 +29,8 @@ export const files = {
   find: async (key) => {
     const blob = await read(key);
     if (!blob) return null;
-    if (!opened.has(key)) opened.set(key, URL.createObjectURL(blob));
-    return opened.get(key);
+    if (!opened.has(key)) opened.set(key, { uri: URL.createObjectURL(blob), blob });
+    return opened.get(key).uri;
   },
 
   download: async ({ key, url, headers, onProgress, signal }) => {
@@ -47,7 +48,7 @@ export const files = {
       isUnder(new URL(url).pathname, pathOf(keyOrFolder)),
     );
     await Promise.all(doomed.map((request) => cache.delete(request)));
-    for (const [key, uri] of opened) {
+    for (const [key, { uri }] of opened) {
       if (!isUnder(key, keyOrFolder)) continue;
       URL.revokeObjectURL(uri);
       opened.delete(key);
@@ -61,7 +62,8 @@ export const files = {
   },
 };
 
-export const blobAt = async (uri) => (await fetch(uri)).blob();
+export const blobAt = async (uri) =>
+  [...opened.values()].find((file) => file.uri === uri)?.blob ?? (await fetch(uri)).blob();
 
 export const fileSize = async (uri) => (await blobAt(uri)).size;
 

@@ -2,7 +2,7 @@ import { pageFont } from "../theme/pageFont";
 import tokens from "../theme/tokens.json";
 
 /** Mail wider than the screen shrinks to this scale at most, and then scrolls sideways. */
-export const MIN_SCALE = 0.45;
+export const MIN_SCALE = 0.38;
 /** Taller mail scrolls inside its frame: a phone cannot draw a web view of any height. */
 export const MAX_HEIGHT = 20_000;
 

@@ -87,7 +87,7 @@ test("plain mail stays text, with its links tappable", () => {
 test("the editor loads the draft, formats, and reports text, formats and the caret", () => {
   const ref = createRef();
   const handlers = { onChange: jest.fn(), onFormats: jest.fn(), onCaret: jest.fn() };
-  render(<RichEditor ref={ref} initialHtml="<b>Draft</b>" minHeight={110} {...handlers} />);
+  render(<RichEditor ref={ref} html="<b>Draft</b>" minHeight={110} {...handlers} />);
   fireEvent(webView(), "load");
   expect(posted).toContainEqual({ type: "content", name: "setHtml", data: "<b>Draft</b>" });
 

@@ -15,7 +15,8 @@ const ComposeToolbar = ({ formats, onFormat, onAttach, onSend }) => (
         icon={icon}
         size={20}
         label={t(`compose.${name}`)}
-        aria-selected={formats.includes(name)}
+        aria-pressed={formats.includes(name)}
+        accessibilityState={{ selected: formats.includes(name) }}
         color={formats.includes(name) ? tokens.accent : tokens.normal}
         onPress={() => onFormat(name)}
       />

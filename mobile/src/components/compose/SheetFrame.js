@@ -1,8 +1,16 @@
 import { useFocusEffect } from "@react-navigation/native";
 import { Maximize2, Minimize2, X } from "lucide-react-native";
 import { useCallback, useState } from "react";
-import { BackHandler, KeyboardAvoidingView, Platform, Pressable, StyleSheet, Text, View } from "react-native";
-import { useResponsiveHeight } from "react-native-responsive-dimensions";
+import {
+  BackHandler,
+  KeyboardAvoidingView,
+  Platform,
+  Pressable,
+  StyleSheet,
+  Text,
+  useWindowDimensions,
+  View,
+} from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { t } from "../../i18n";
 import tokens from "../../theme/tokens.json";
@@ -18,7 +26,7 @@ const styles = StyleSheet.create({
 const SheetFrame = ({ title, inline, onHeight, onClose, children }) => {
   const insets = useSafeAreaInsets();
   const [isFull, setFull] = useState(false);
-  const restingHeight = Math.max(MIN_HEIGHT, useResponsiveHeight(inline ? 52 : 64));
+  const restingHeight = Math.max(MIN_HEIGHT, useWindowDimensions().height * (inline ? 0.52 : 0.64));
 
   useFocusEffect(
     useCallback(() => {

@@ -32,6 +32,7 @@ const MessageBody = ({ message, isVisible, heights, showsImages, onLoadImages })
     );
   }
 
+  const html = (showsImages && body.htmlWithImages) || body.html;
   return (
     <>
       {Boolean(body.note) && body.note !== message.note && <Note text={body.note} />}
@@ -41,12 +42,12 @@ const MessageBody = ({ message, isVisible, heights, showsImages, onLoadImages })
         </Note>
       )}
       <View
-        className={body.html && body.hasOwnColours ? "overflow-hidden rounded-[10px]" : ""}
+        className={html && body.hasOwnColours ? "overflow-hidden rounded-[10px]" : ""}
         onLayout={({ nativeEvent }) => heights.set(message.id, nativeEvent.layout.height || height)}
       >
-        {typeof body.html === "string" ? (
+        {html ? (
           <HtmlView
-            html={(showsImages && body.htmlWithImages) || body.html}
+            html={html}
             allowImages={showsImages}
             onWhite={body.hasOwnColours}
             label={t("conversation.body")}

@@ -64,7 +64,7 @@ const ComposeForm = ({ draft, isStored, frame, onClose }) => {
             render={({ field }) => (
               <RichEditor
                 ref={editor}
-                initialHtml={draft.bodyHtml}
+                html={field.value}
                 label={t("compose.body")}
                 placeholder={t("compose.placeholder")}
                 minHeight={EDITOR_HEIGHT}

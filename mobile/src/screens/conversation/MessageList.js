@@ -15,6 +15,9 @@ const MessageList = ({ messages, bottomRoom, apply, onMore, onPreview }) => {
   const [withImages, setWithImages] = useState(() => new Set());
   const [heights] = useState(() => new Map());
 
+  // The list starts at this one, so its body need not wait for the list to be laid out.
+  const [firstOpen] = open;
+
   const on = useMemo(
     () => ({
       toggle,
@@ -46,7 +49,7 @@ const MessageList = ({ messages, bottomRoom, apply, onMore, onPreview }) => {
         <MessageCard
           message={item}
           isOpen={open.has(item.id)}
-          isVisible={visibleKeys.has(keyOf(item))}
+          isVisible={item.id === firstOpen || visibleKeys.has(keyOf(item))}
           showsImages={withImages.has(item.id)}
           heights={heights}
           on={on}

@@ -1,4 +1,4 @@
-import { useResponsiveWidth } from "react-native-responsive-dimensions";
+import { useWindowDimensions } from "react-native";
 import AttachmentTile from "../../components/person/AttachmentTile";
 import PagedList from "../../components/person/PagedList";
 import { useVisibleKeys } from "../../hooks/useVisibleKeys";
@@ -10,7 +10,10 @@ const MAX_COLUMNS = 5;
 const AttachmentGridTab = ({ route }) => {
   const { open, listProps } = usePersonAttachments(route.params.personId);
   const visible = useVisibleKeys();
-  const columns = Math.max(2, Math.min(MAX_COLUMNS, Math.floor(useResponsiveWidth(100) / MIN_TILE_WIDTH)));
+  const columns = Math.max(
+    2,
+    Math.min(MAX_COLUMNS, Math.floor(useWindowDimensions().width / MIN_TILE_WIDTH)),
+  );
 
   return (
     <PagedList

@@ -23,7 +23,11 @@ const SCREEN_OPTIONS = {
   tabBarInactiveTintColor: tokens.normal,
   tabBarLabelPosition: "below-icon",
   tabBarLabel: ({ color, children }) => (
-    <Text numberOfLines={1} adjustsFontSizeToFit style={{ color, fontSize: 11, fontWeight: "600" }}>
+    <Text
+      numberOfLines={1}
+      adjustsFontSizeToFit
+      style={{ color, fontSize: 11, fontWeight: "600", minWidth: 100, textAlign: "center" }}
+    >
       {children}
     </Text>
   ),

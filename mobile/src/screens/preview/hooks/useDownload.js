@@ -3,6 +3,9 @@ import { LIMITS } from "../../../../../common/limits";
 import { useMailClient } from "../../../hooks/useMailClient";
 import { describeError } from "../../../sync/errors";
 
+/** Drawing every chunk would take time from the download itself. */
+const PROGRESS_EVERY_MS = 100;
+
 /**
  * Gets an attachment onto the device. `status` is asking (over the limit, until `start`), loading, ready or failed.
  * Leaving the screen cancels it.
@@ -16,11 +19,11 @@ export const useDownload = (attachment) => {
     const controller = new AbortController();
     const { signal } = controller;
     const show = (next) => signal.aborted || setState(next);
-    let shownPercent = 0;
-    const onProgress = (fraction) => {
-      const percent = Math.floor(fraction * 100);
-      if (percent > shownPercent) show({ status: "loading", progress: Math.min(1, fraction) });
-      shownPercent = percent;
+    let shownAt = 0;
+    const onProgress = (progress) => {
+      if (Date.now() - shownAt < PROGRESS_EVERY_MS) return;
+      shownAt = Date.now();
+      show({ status: "loading", progress });
     };
 
     const load = async () => {
