@@ -4,7 +4,10 @@ import { useFormState } from "react-hook-form";
 import { t } from "../i18n";
 import { useConfirm } from "./useConfirm";
 
-/** Asks before the surrounding form is left with typed text. Call the function it gives once that text is saved. */
+/**
+ * Asks before the surrounding form is left with typed text.
+ * Once that text is saved, leave with the function given: `leave(navigate)`.
+ */
 export const useLeaveGuard = () => {
   const { dirtyFields } = useFormState();
   const navigation = useNavigation();
@@ -21,7 +24,9 @@ export const useLeaveGuard = () => {
     if (isSaved.current || (await confirm(question))) navigation.dispatch(data.action);
   });
 
-  return () => {
+  return (navigate) => {
     isSaved.current = true;
+    // The user may have left while a slow server was answering.
+    if (navigation.isFocused()) navigate();
   };
 };

@@ -3,6 +3,7 @@ import { FormProvider, useForm } from "react-hook-form";
 import { ScrollView, Text } from "react-native";
 import { t } from "../../i18n";
 import { useSaveAccountMutation } from "../../redux/endpoints/accountEndpoints";
+import tokens from "../../theme/tokens.json";
 import { passwordRules } from "../../utils/fieldRules";
 import AppDialog from "../AppDialog";
 import ErrorNotice from "../ErrorNotice";
@@ -42,6 +43,7 @@ const PasswordDialog = ({ account, onClose }) => {
             label={t("field.password")}
             icon={LockKeyhole}
             rules={passwordRules(true)}
+            outlineColor={tokens.quiet}
             secret
             autoFocus
             autoComplete="current-password"

@@ -1,5 +1,7 @@
+import dayjs from "dayjs";
 import { useCallback, useEffect, useRef } from "react";
 import { FlatList, Keyboard, RefreshControl } from "react-native";
+import { useIsForeground } from "../../hooks/useIsForeground";
 import tokens from "../../theme/tokens.json";
 import Spinner from "../Spinner";
 import SwipeablePersonRow from "./SwipeablePersonRow";
@@ -24,6 +26,10 @@ const PeopleList = ({
   const list = useRef(null);
   const swiped = useRef(null);
 
+  // Rows are memoised, so they are told the day: last night's "23:10" is "Yesterday" on coming back.
+  useIsForeground();
+  const today = dayjs().startOf("day").valueOf();
+
   const onSwipe = useCallback((row) => {
     if (swiped.current !== row) swiped.current?.closeRow();
     swiped.current = row;
@@ -43,13 +49,14 @@ const PeopleList = ({
     ({ item }) => (
       <SwipeablePersonRow
         {...item}
+        today={today}
         onOpen={onOpen}
         onAction={onAction}
         onSwipe={onSwipe}
         setScrollEnabled={setScrollEnabled}
       />
     ),
-    [onOpen, onAction, onSwipe, setScrollEnabled],
+    [today, onOpen, onAction, onSwipe, setScrollEnabled],
   );
 
   return (

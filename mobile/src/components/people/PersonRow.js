@@ -6,11 +6,11 @@ import tokens from "../../theme/tokens.json";
 import { formatListTime } from "../../utils/formatTime";
 import Avatar from "../Avatar";
 
-const PersonRow = ({ person, onPress, accessibilityActions, onAccessibilityAction }) => {
+const PersonRow = ({ person, today, onPress, accessibilityActions, onAccessibilityAction }) => {
   const { unread, starred, hasAttachments, snippet } = person;
   const name = person.name || person.email || t("common.unknownSender");
   const subject = person.subject || t("people.noSubject");
-  const time = formatListTime(person.lastMessageAt);
+  const time = formatListTime(person.lastMessageAt, today);
   const spoken = [
     name,
     unread && t("people.unread", person),

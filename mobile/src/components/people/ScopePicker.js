@@ -73,7 +73,7 @@ const ScopePicker = () => {
       >
         <View className="flex-row items-center gap-1 rounded-full bg-avatar py-1.5 pl-3 pr-2">
           <Text numberOfLines={1} className="shrink text-[13px] font-semibold text-accent">
-            {label}
+            {accounts.length > 1 ? spokenLabel : label}
           </Text>
           <View>
             <ChevronDown size={16} color={tokens.accent} />

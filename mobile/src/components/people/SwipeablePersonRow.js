@@ -8,7 +8,7 @@ import SwipeAction, { ACTION_WIDTH } from "./SwipeAction";
 const OPEN = 2 * ACTION_WIDTH;
 
 /** Takes a person's fields as separate props, so that a refetch renders only the rows that changed. */
-const SwipeablePersonRow = ({ onOpen, onAction, onSwipe, setScrollEnabled, ...person }) => {
+const SwipeablePersonRow = ({ today, onOpen, onAction, onSwipe, setScrollEnabled, ...person }) => {
   const row = useRef(null);
   const [isSwiped, setSwiped] = useState(false);
   const isDragging = useRef(false);
@@ -77,6 +77,7 @@ const SwipeablePersonRow = ({ onOpen, onAction, onSwipe, setScrollEnabled, ...pe
       </View>
       <PersonRow
         person={person}
+        today={today}
         onPress={press}
         accessibilityActions={actions.map((name) => ({ name, label: t(`swipe.${name}`) }))}
         onAccessibilityAction={({ nativeEvent }) => onAction(person.personId, nativeEvent.actionName)}

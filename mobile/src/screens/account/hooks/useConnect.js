@@ -23,13 +23,12 @@ export const useConnect = ({ account, discovery, openAdvanced }) => {
   const dispatch = useDispatch();
   const notify = useNotice();
   const { getValues, handleSubmit, trigger } = useFormContext();
-  const markSaved = useLeaveGuard();
+  const leave = useLeaveGuard();
   const attempt = useTrustingAttempt();
   const [saveAccount] = useSaveAccountMutation();
   const [{ isBusy, failure, needsCheck }, setState] = useAttemptState();
 
-  const leave = () => {
-    markSaved();
+  const showSaved = () => {
     if (account) {
       notify(t("account.saved"));
       navigation.goBack();
@@ -53,7 +52,7 @@ export const useConnect = ({ account, discovery, openAdvanced }) => {
           readOnly: readOnly || !hasSmtp,
         }).unwrap(),
       );
-      leave();
+      leave(showSaved);
     } catch (error) {
       setState({ failure: explain(error) });
     }

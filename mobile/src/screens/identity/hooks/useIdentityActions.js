@@ -16,7 +16,7 @@ export const useIdentityActions = (accountId, identity) => {
   const navigation = useNavigation();
   const confirm = useConfirm();
   const { handleSubmit } = useFormContext();
-  const markSaved = useLeaveGuard();
+  const leave = useLeaveGuard();
   const attempt = useTrustingAttempt();
   const [saveIdentity] = useSaveIdentityMutation();
   const [testIdentity] = useTestIdentityMutation();
@@ -38,20 +38,17 @@ export const useIdentityActions = (accountId, identity) => {
       mutate({ ...form, id: identity?.id, accountId, trustedCertificates }).unwrap(),
     );
 
-  const leave = () => {
-    markSaved();
-    navigation.goBack();
-  };
+  const goBack = () => leave(navigation.goBack);
 
   const remove = async () => {
     const title = t("identity.deleteTitle", identity);
     if (!(await confirm({ title, confirmLabel: t("common.delete"), destructive: true }))) return;
-    await run("remove", () => removeIdentity(identity.id).unwrap().then(leave));
+    await run("remove", () => removeIdentity(identity.id).unwrap().then(goBack));
   };
 
   return {
     ...state,
-    save: handleSubmit((form) => run("save", () => submit(saveIdentity, form).then(leave))),
+    save: handleSubmit((form) => run("save", () => submit(saveIdentity, form).then(goBack))),
     test: handleSubmit((form) => run("test", () => submit(testIdentity, form))),
     remove,
   };
