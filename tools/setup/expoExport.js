@@ -24,7 +24,13 @@ export const expoExport = (platforms, outDir, env) =>
 /** Builds the web version if its sources changed. It calls the backend that serves it. */
 export const ensureWebBuild = (outDir = WEB_DIR) => {
   const topFiles = readdirSync(APP).filter((name) => /\.(c?js|css|json)$/.test(name));
-  const paths = ["common", "mobile/src", "mobile/assets", ...topFiles.map((name) => `mobile/${name}`)];
+  const paths = [
+    "common",
+    "mobile/src",
+    "mobile/assets",
+    "mobile/plugins",
+    ...topFiles.map((name) => `mobile/${name}`),
+  ];
   whenStale(join(outDir, ".source-stamp"), { paths: [...paths, "package-lock.json"] }, () =>
     expoExport(["web"], outDir, { EXPO_PUBLIC_API_URL: "" }),
   );
