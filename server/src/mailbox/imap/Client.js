@@ -22,8 +22,8 @@ export class Client extends ImapFlow {
   lastError;
   /** The open folder as it was when opened. See openFolder.js. */
   opened;
-  /** If set, shortens each line from the server before it is parsed. */
-  trimLine;
+  /** If set, sees each reply before it is parsed. It may shorten the `payload`, and return a promise to wait for. */
+  beforeReply;
 
   #account;
 
@@ -98,8 +98,8 @@ export class Client extends ImapFlow {
   }
 
   handleResponse(data) {
-    if (this.trimLine) data.payload = this.trimLine(data.payload);
-    return super.handleResponse(data);
+    const pause = this.beforeReply?.(data);
+    return pause ? pause.then(() => super.handleResponse(data)) : super.handleResponse(data);
   }
 
   async settleRequest(request, reply, hasTrailingData) {

@@ -3,6 +3,12 @@
  * `fetch()` hashes each row and turns each key back into text, which doubles the cost of a first sync.
  */
 import { getStringList, getStringValue, parseBodystructure } from "imapflow/lib/tools.js";
+import { createTimeShare } from "../../core/timeShare.js";
+
+const turn = createTimeShare({ sliceMs: 8 });
+// A FETCH's first rows are what somebody is waiting to see, so they go ahead of other commands' later ones.
+const URGENT_ROWS = 100;
+const BULK_DELAY_MS = 5000;
 
 const atom = (value) => ({ type: "ATOM", value });
 const LIST_START = Buffer.from("BODY[HEADER.FIELDS (");
@@ -69,12 +75,18 @@ export const fetchRows = async (client, { set, byNumber = false }, query, onRow)
       failure ??= error;
     }
   };
-  client.trimLine = query.fields && withoutFieldList;
+  const startedAt = performance.now();
+  let rows = 0;
+  client.beforeReply = (reply) => {
+    if (query.fields) reply.payload = withoutFieldList(reply.payload);
+    rows += 1;
+    return turn(startedAt + (rows > URGENT_ROWS ? BULK_DELAY_MS : 0));
+  };
   try {
     const attributes = [{ type: "SEQUENCE", value: set }, itemsOf(client, query)];
     (await client.exec(byNumber ? "FETCH" : "UID FETCH", attributes, { untagged: { FETCH } })).next();
   } finally {
-    client.trimLine = undefined;
+    client.beforeReply = undefined;
   }
   if (failure) throw failure;
 };
