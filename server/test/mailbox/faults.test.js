@@ -21,24 +21,35 @@ beforeEach(async () => {
   box = reader(imap.open(user.account));
 });
 
-/** Answers commands that match `pattern` with `answer(next, session)`. */
+/** Answers commands that match `pattern` with `answer(next, session, name)`. */
 const on = (pattern, answer) => {
   server.switches.intercept = ({ name, args }, session, next) =>
-    pattern.test(`${name} ${args}`) ? answer(next, session) : next();
+    pattern.test(`${name} ${args}`) ? answer(next, session, name) : next();
 };
 const allBut = (...left) =>
   Array.from({ length: 20 }, (_, index) => index + 1).filter((uid) => !left.includes(uid));
 const uids = async (query) => (await box.sync(query)).messages.map(({ uid }) => uid);
 
+const state = () => box.sync({ state: "", limit: 0 });
+const partialScan = () => reply("OK Done", "* 1 FETCH (UID 1 FLAGS ())");
+
+it("searches a folder whose list of flags is refused or partial", async () => {
+  for (const answer of [() => reply("NO Some messages could not be read"), partialScan]) {
+    on(/FETCH/, answer);
+    assert.equal((await state()).windows[0].all, "1:20");
+  }
+});
+
 it("fails rather than take a refused, partial or garbled search for deletions", async () => {
-  const state = () => box.sync({ state: "", limit: 0 });
-  on(/UNSEEN/, () => reply("NO Search failed"));
+  const onSearch = (pattern, answer) =>
+    on(new RegExp(`FETCH|${pattern}`), (next, session, name) => (/FETCH/.test(name) ? partialScan() : answer));
+  onSearch("UNSEEN", reply("NO Search failed"));
   await assert.rejects(state(), { code: "server_refused", extra: { detail: "Search failed" } });
-  on(/UNDELETED/, () => reply("OK Done", "* SEARCH 1 2 3"));
+  onSearch("UNDELETED", reply("OK Done", "* SEARCH 1 2 3"));
   await assert.rejects(state(), { code: "temporarily_refused" });
-  on(/UNDELETED/, () => reply("OK Done"));
+  onSearch("UNDELETED", reply("OK Done"));
   await assert.rejects(state(), { code: "temporarily_refused" });
-  on(/UNSEEN/, () => reply("OK Done", "* SEARCH 1 x 3"));
+  onSearch("UNSEEN", reply("OK Done", "* SEARCH 1 x 3"));
   await assert.rejects(state(), { code: "temporarily_refused" });
 });
 

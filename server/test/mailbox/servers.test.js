@@ -4,6 +4,7 @@ import { after, before, describe, it } from "node:test";
 import { unpackUids } from "../../../common/uidSet.js";
 import { makeMail, samplePng } from "../../../testkit/mail.js";
 import { SIMULATORS, startSimulator } from "../../../testkit/simulators/index.js";
+import { fillMailbox } from "../../../tools/bench/fillMailbox.js";
 import { elsewhere, fill, note, reader, startMailboxes } from "./support.js";
 
 const SERVERS = [...["dovecot", ...SIMULATORS].map((name) => [name]), ["courier", { uidplus: false }]];
@@ -37,6 +38,19 @@ for (const [name, options] of SERVERS) {
       await assert.rejects(imap.open({ ...user.account, password: "wrong" }).verify(), {
         code: "auth_failed",
       });
+    });
+
+    it("lists the flags of a folder too large to scan", async () => {
+      const { user, sync } = await setUp();
+      fillMailbox(user, { seed: 1, count: 2100, others: [] });
+      const { windows } = await sync({ state: "", limit: 0 });
+      const listed = (field) => windows.flatMap((window) => unpackUids(window[field]));
+      const [unread, starred] = await elsewhere(user, "INBOX", async (client) => {
+        const rows = await client.fetchAll("1:*", { flags: true });
+        const where = (test) => rows.filter(({ flags }) => test(flags)).map(({ uid }) => uid);
+        return [where((flags) => !flags.has("\\Seen")), where((flags) => flags.has("\\Flagged"))];
+      });
+      assert.deepEqual(["all", "unread", "starred"].map(listed), [numbers(1, 2100), unread, starred]);
     });
 
     it("serves every message, and then what another client changed", async () => {

@@ -1,5 +1,9 @@
+import { blamesMessage } from "./errors.js";
 import { openFolder } from "./openFolder.js";
 import { incompleteAnswer, searchUids } from "./search.js";
+
+// Reading this many rows costs about as much as two round trips.
+const SMALL_FOLDER = 2000;
 
 const searchFlags = async (client, total) => {
   const all = await searchUids(client, { deleted: false });
@@ -9,7 +13,7 @@ const searchFlags = async (client, total) => {
   return { all, unread, starred, count: all.length + deleted.length };
 };
 
-/** Under Yahoo's MESSAGELIMIT every command is paged, so one pass over the flags beats three searches. */
+/** One command in place of three: quicker for a small folder, and under Yahoo's MESSAGELIMIT, which pages each. */
 const scanFlags = async (client) => {
   const flagsByUid = new Map();
   for await (const { uid, flags } of client.fetch("1:*", { flags: true }, { uid: true })) {
@@ -26,6 +30,16 @@ const scanFlags = async (client) => {
   };
 };
 
+/** The second look is a search, which still works where one damaged message fails a FETCH. */
+const look = async (client, total, isFirst) => {
+  if (client.messageLimit) return scanFlags(client);
+  if (!isFirst || total > SMALL_FOLDER) return searchFlags(client, total);
+  return scanFlags(client).catch((error) => {
+    if (!blamesMessage(error, client)) throw error;
+    return { count: -1 };
+  });
+};
+
 const NO_MAIL = { all: [], unread: [], starred: [] };
 
 export const readFlags = (pool, { knownMark, ...place }) =>
@@ -35,9 +49,7 @@ export const readFlags = (pool, { knownMark, ...place }) =>
       const { uidValidity, total, mark } = await openFolder(client, place);
       if (mark && mark === knownMark) return { uidValidity, total, mark };
       if (total === 0) return { uidValidity, total, mark, flags: NO_MAIL };
-      const { count, ...flags } = await (client.messageLimit
-        ? scanFlags(client)
-        : searchFlags(client, total));
+      const { count, ...flags } = await look(client, total, attempt === 1);
       if (count >= Math.min(total, client.mailbox.exists)) return { uidValidity, total, mark, flags };
     }
     throw incompleteAnswer();
