@@ -162,7 +162,7 @@ for (const [name, start] of Object.entries(SERVERS)) {
 
     it("gives snippets and attachments, and the files' bytes", async () => {
       const { user, sync, call, open, account } = await setUp();
-      const files = [samplePng(), samplePdf(), randomBytes(2_500_000)];
+      const files = [samplePng(), samplePdf(), randomBytes(6_500_000)];
       const attachments = ["a.png", "ü.pdf", "big.bin"].map((filename, index) => ({
         filename,
         content: files[index],
