@@ -14,7 +14,8 @@ export const LIMITS = Object.freeze({
   mimeDepth: 40,
   mimeParts: 1000,
   recipients: 500,
-  references: 30,
+  references: 1000,
+  referencesKept: 30,
   subjectLength: 1000,
   snippetLength: 140,
 

@@ -39,7 +39,7 @@ const threadHeaders = ({ messageId, inReplyTo, references = inReplyTo ? [inReply
   const chain = messageId ? [...references, messageId] : references;
   return {
     inReplyTo: messageId ?? null,
-    references: chain.filter((_, index) => index === 0 || index > chain.length - LIMITS.references),
+    references: chain.filter((_, index) => index === 0 || index > chain.length - LIMITS.referencesKept),
   };
 };
 

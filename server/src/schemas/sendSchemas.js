@@ -49,7 +49,7 @@ export const messageSchema = z
     subject: z.string().max(LIMITS.subjectLength).nullish().transform(oneLine),
     html: z.string(),
     inReplyTo: messageId,
-    references: listOf(messageId, LIMITS.references + 1).transform((ids) => ids.filter(Boolean)),
+    references: listOf(messageId, LIMITS.referencesKept + 1).transform((ids) => ids.filter(Boolean)),
     attachments: listOf(attachment, LIMITS.attachmentCount),
     smtp: smtpServerSchema.nullish(),
   })

@@ -140,8 +140,10 @@ it("keeps the sender, with a note, past each limit", () => {
   const threaded = parse(from, `References: ${many(5000, (index) => `<${index}@x.test>`).join("\r\n ")}`);
   assert.deepEqual(threaded.references, [
     "0@x.test",
-    ...many(LIMITS.references - 1, (index) => `${4971 + index}@x.test`),
+    ...many(LIMITS.referencesKept - 1, (index) => `${4971 + index}@x.test`),
   ]);
+  const long = parse(from, `References: ${many(200, (index) => `<${index}@x.test>`).join("\r\n ")}`);
+  assert.deepEqual([long.references.length, long.note], [LIMITS.referencesKept, undefined]);
   const endless = parse(`References: ${many(50_000, (index) => `<${index}@x.test>`).join("\r\n ")}`, from);
   assert.deepEqual([endless.references[0], endless.references.at(-1)], ["0@x.test", "49999@x.test"]);
   const crowded = parse(`To: ${many(501, (index) => `p${index}@x.test`).join(",\r\n ")}`, from);

@@ -43,10 +43,9 @@ const addIds = (message, fields) => {
   if (inReplyTo) message.inReplyTo = inReplyTo;
 
   const references = fields.references ? parseIds(fields.references.join(" ")) : [];
-  if (references.length > LIMITS.references) {
-    references.splice(1, references.length - LIMITS.references);
-    message.note = NOTES.references;
-  }
+  if (references.length > LIMITS.references) message.note = NOTES.references;
+  // The first and the latest link a thread as well as all would, and its cost then does not grow with the square.
+  references.splice(1, references.length - LIMITS.referencesKept);
   if (references.length > 0) message.references = references;
 };
 
