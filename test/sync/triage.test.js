@@ -136,6 +136,15 @@ describe("queued changes", () => {
     );
   });
 
+  test("of two archives, the topmost one is used", async (t) => {
+    const { user, phone } = await withMail(t, servers, { folders: ["[Old].Archive", "Archives"] });
+    await phone.triage(BO, "archive");
+    await phone.idle();
+    const archives = (await phone.account()).folders.filter(({ role }) => role === "archive");
+    assert.equal(archives.length, 2);
+    assert.deepEqual(await subjectsOnServer(user, "Archives"), ["B1"]);
+  });
+
   test("a change made between a move and the next sync follows the message", async (t) => {
     const { user, phone } = await withMail(t, servers);
     const { messages } = await phone.thread(BO);

@@ -22,9 +22,11 @@ export const addFolder = async (db, accountId, { path, name, role, holdsAll = fa
   return (await db.all("SELECT * FROM folders WHERE id = last_insert_rowid()", []))[0];
 };
 
-/** The account's Archive or Trash. If it has none, one without a path holds the mail until the server creates it. */
+const byDepth = (a, b) => a.name.split("/").length - b.name.split("/").length;
+
+/** The account's topmost Archive or Trash. If it has none, one without a path holds the mail until the server creates it. */
 export const folderForRole = async (db, accountId, role) =>
-  (await listFolders(db, accountId)).find((folder) => folder.role === role) ??
+  (await listFolders(db, accountId)).filter((folder) => folder.role === role).sort(byDepth)[0] ??
   addFolder(db, accountId, { path: null, name: NAMES_TO_CREATE[role], role });
 
 const markFoldersStale = (db, ids) =>

@@ -6,8 +6,7 @@ const PRAGMAS = `
   PRAGMA locking_mode = EXCLUSIVE;
   PRAGMA journal_mode = WAL;
   PRAGMA synchronous = NORMAL;
-  PRAGMA wal_autocheckpoint = 2000;
-  PRAGMA journal_size_limit = 0;
+  PRAGMA wal_autocheckpoint = 4000;
   PRAGMA cache_size = -65536;
   PRAGMA temp_store = MEMORY;
   PRAGMA secure_delete = ON;
@@ -59,7 +58,7 @@ export const openStore = async (database) => {
     read: (job) => enqueue(urgent, job),
     write: (job) => enqueue(urgent, inTransaction(job)),
     writeLater: (job) => enqueue(patient, inTransaction(job)),
-    /** Moves the log into the database: what was written survives a power cut, and what was deleted is gone. */
+    /** Empties the log into the database: what was written survives a power cut, and what was deleted is gone. */
     flush: () => enqueue(urgent, (db) => db.all("PRAGMA wal_checkpoint(TRUNCATE)", [])),
   };
   await database.exec(PRAGMAS);

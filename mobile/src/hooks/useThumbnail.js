@@ -1,10 +1,10 @@
+import pLimit from "p-limit";
 import { useEffect, useState } from "react";
-import { createLimiter } from "../utils/createLimiter";
 import { fileKind } from "../utils/fileKind";
 import { useMailClient } from "./useMailClient";
 
 /** For each thumbnail the backend reads a whole image, on the connection that bodies and sync need too. */
-const inTurn = createLimiter(2);
+const inTurn = pLimit(2);
 
 /** An image's thumbnail, fetched while its tile is on screen. Null for other files, and where there is none. */
 export const useThumbnail = (attachment, isVisible) => {
@@ -16,9 +16,8 @@ export const useThumbnail = (attachment, isVisible) => {
     if (!isWanted) return undefined;
     const controller = new AbortController();
     const { signal } = controller;
-    inTurn(() => client.attachments.thumbnail(attachment, { signal }), signal).then(setUri, () =>
-      setUri(null),
-    );
+    const load = () => (signal.aborted ? null : client.attachments.thumbnail(attachment, { signal }));
+    inTurn(load).then(setUri, () => setUri(null));
     return () => controller.abort();
   }, [client, attachment, isWanted]);
 

@@ -1,4 +1,5 @@
 import { openDatabaseAsync } from "expo-sqlite";
+import pLimit from "p-limit";
 
 const KEPT_STATEMENTS = 200;
 
@@ -37,12 +38,7 @@ export const openSqlite = async () => {
   };
 
   // A kept statement has one cursor, so calls take turns.
-  let last = Promise.resolve();
-  const inTurn = (work) => {
-    const result = last.then(work);
-    last = result.catch(() => {});
-    return result;
-  };
+  const inTurn = pLimit(1);
 
   const all = (sql, params = []) => inTurn(() => execute(sql, params));
   return { all, run: all, exec: (sql) => inTurn(() => connection.execAsync(sql)) };

@@ -1,10 +1,11 @@
+import pLimit from "p-limit";
 import { getAccount, updateAccount } from "../db/accounts.js";
 import { errorForFolders, retryDelayFor, statusFor } from "./accountStatus.js";
 import { replayChanges } from "./changeReplay.js";
 import { syncAllDetails, syncDetailsOf } from "./detailSync.js";
 import { describeError } from "./errors.js";
 import { createFolderGuard, runSyncRound } from "./syncRound.js";
-import { createRepeater, createTurns } from "./tasks.js";
+import { createRepeater } from "./tasks.js";
 
 /** Decides when one account syncs, and keeps its status. Nothing here rejects: a failure becomes the status. */
 export const createAccountSync = (services, accountId, { isOnline, onSynced }) => {
@@ -12,7 +13,7 @@ export const createAccountSync = (services, accountId, { isOnline, onSynced }) =
   const stopper = new AbortController();
   const call = (path, options) => sessions.call(accountId, path, { ...options, signal: stopper.signal });
   const context = { ...services, accountId, call };
-  const inTurn = createTurns();
+  const inTurn = pLimit(1);
   const live = { syncing: false, progress: null };
   const onScreen = new Set();
   const asked = new Set();
@@ -84,12 +85,13 @@ export const createAccountSync = (services, accountId, { isOnline, onSynced }) =
     if (moved || refusal) rounds.run();
   });
 
-  const allDetails = attempt(({ isSuperseded }) =>
-    syncAllDetails(context, {
+  const allDetails = attempt(async ({ isSuperseded }) => {
+    await syncAllDetails(context, {
       guard: createFolderGuard().guard,
       shouldStop: () => isSuperseded() || live.syncing,
-    }),
-  );
+    });
+    await store.flush();
+  });
 
   const visibleDetails = attempt(async () => {
     const ids = [...onScreen];

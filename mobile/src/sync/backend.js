@@ -36,25 +36,28 @@ export const createBackend = ({ fetch, apiUrl }) => {
   const call = async (path, { method, query, body, form, signal, extraMs = 0, ...caller } = {}) => {
     const controller = new AbortController();
     const abort = () => controller.abort();
+    // Node 20's fetch can leave a body pending for ever after an abort.
+    const abandoned = new Promise((_, reject) => controller.signal.addEventListener("abort", reject));
     const timer = setTimeout(abort, TIMEOUT_MS + extraMs);
     signal?.addEventListener("abort", abort);
     if (signal?.aborted) abort();
-    let response;
-    let text;
-    try {
-      response = await fetch(urlOf(path, query), {
+    const exchange = async () => {
+      const response = await fetch(urlOf(path, query), {
         method: method ?? (body || form ? "POST" : "GET"),
         headers: { ...headersOf(caller), ...(body && { "Content-Type": "application/json" }) },
         body: form ?? (body && JSON.stringify(body)),
         signal: controller.signal,
       });
-      text = await response.text();
-    } catch {
-      throw new MailError(controller.signal.aborted ? "timeout" : "backend_unreachable");
-    } finally {
-      clearTimeout(timer);
-      signal?.removeEventListener("abort", abort);
-    }
+      return { response, text: await response.text() };
+    };
+    const { response, text } = await Promise.race([exchange(), abandoned])
+      .catch(() => {
+        throw new MailError(controller.signal.aborted ? "timeout" : "backend_unreachable");
+      })
+      .finally(() => {
+        clearTimeout(timer);
+        signal?.removeEventListener("abort", abort);
+      });
     const answer = response.status === 204 ? {} : response.ok && parseJson(text);
     if (!answer) throw errorFromAnswer(response.status, text);
     return answer;

@@ -2,7 +2,8 @@ import { setBacklog } from "../db/folders.js";
 import { storeHeaders } from "../db/storeHeaders.js";
 import { SIDE_ROLES } from "../mail/placement.js";
 import { MailError } from "./errors.js";
-import { createPace, inLanes } from "./tasks.js";
+import { createPace } from "./pace.js";
+import { inLanes } from "./tasks.js";
 
 const LANES = 3;
 
@@ -57,13 +58,13 @@ export const syncHeaders = async ({ store, call, pageSizes }, found, { shouldSto
       beforeUid: uids[uids.length - 1] + 1,
       limit: pageSizes.limit,
     };
-    const { reset, messages } = await pace.time(uids.length, () => call("/sync", { query }));
+    const { reset, messages } = await pace.fetching(uids.length, () => call("/sync", { query }));
     if (reset) throw new MailError("folder_renumbered");
     const wanted = new Set(uids);
     const headers = messages.filter(({ uid }) => wanted.delete(uid));
     for (const header of headers)
       Object.assign(header, { read: !unread.has(header.uid), starred: starred.has(header.uid) });
-    await store.writeLater((db) => storeHeaders(db, folder, headers));
+    await store.writeLater((db) => pace.storing(uids.length, () => storeHeaders(db, folder, headers)));
     for (const { uid } of headers) unfetched.delete(uid);
     onStored(uids.length);
   };

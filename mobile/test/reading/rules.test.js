@@ -1,12 +1,9 @@
 import { TextDecoder as FullDecoder } from "node:util";
 import { createDraftKeeper } from "../../src/screens/compose/draftKeeper";
-import { createLimiter } from "../../src/utils/createLimiter";
 import { fileKind } from "../../src/utils/fileKind";
 import { formatSize } from "../../src/utils/formatSize";
 import { splitLinks } from "../../src/utils/splitLinks";
 import { textPages } from "../../src/utils/textPages";
-
-const settle = () => new Promise((resolve) => setTimeout(resolve));
 
 test.each([
   ["image/png", "photo", "image"],
@@ -63,32 +60,6 @@ describe("text files", () => {
     expect(await readAll(Buffer.from("café", "latin1"))).toEqual(["café"]);
     decoder.mockRestore();
   });
-});
-
-test("the limiter runs two jobs at a time and drops those no longer wanted", async () => {
-  const inTurn = createLimiter(2);
-  const finishers = new Map();
-  const controllers = [0, 1, 2, 3].map(() => new AbortController());
-  const results = Promise.allSettled(
-    controllers.map(({ signal }, index) =>
-      inTurn(() => new Promise((end) => finishers.set(index, end)), signal),
-    ),
-  );
-  await settle();
-  expect([...finishers.keys()]).toEqual([0, 1]);
-
-  controllers[2].abort();
-  finishers.get(0)();
-  await settle();
-  expect([...finishers.keys()]).toEqual([0, 1, 3]);
-
-  finishers.forEach((end) => end());
-  expect((await results).map(({ status }) => status)).toEqual([
-    "fulfilled",
-    "fulfilled",
-    "rejected",
-    "fulfilled",
-  ]);
 });
 
 describe("an open draft", () => {

@@ -1,12 +1,12 @@
+import pLimit from "p-limit";
 import { LIMITS } from "../../../../common/limits.js";
-import { createLimiter } from "../../core/limiter.js";
 import { readBytes } from "../../core/readBytes.js";
 
 const AT_ONCE = 3;
 
 /** Gives `{ bytes, cut }` by part id. The parts share the limit on a body, and earlier ones have first claim to it. */
 export const downloadParts = async (mailbox, location, parts) => {
-  const inTurn = createLimiter(AT_ONCE);
+  const inTurn = pLimit(AT_ONCE);
   // Sizes are the server's estimates, so what has really arrived is counted too.
   let claimed = 0;
   let received = 0;

@@ -4,7 +4,7 @@
  */
 import { once } from "node:events";
 import { Worker } from "node:worker_threads";
-import { createLimiter } from "../../core/limiter.js";
+import pLimit from "p-limit";
 import { wordsOf } from "./scanHtml.js";
 
 const MAX_THREADS = 3;
@@ -13,7 +13,7 @@ const MEMORY = { maxOldGenerationSizeMb: 384 };
 const BASE_MS = 5000;
 const SLOWEST_CHARACTERS_PER_MS = 1000;
 
-const inTurn = createLimiter(MAX_THREADS);
+const inTurn = pLimit(MAX_THREADS);
 /** Waiting threads, with the timer that ends each. */
 const idle = new Map();
 

@@ -1,7 +1,7 @@
+import pLimit from "p-limit";
 import sharp from "sharp";
 import { LIMITS } from "../../../../common/limits.js";
 import { ApiError } from "../../core/ApiError.js";
-import { createLimiter } from "../../core/limiter.js";
 import { readBytes } from "../../core/readBytes.js";
 
 const SIDE = 320;
@@ -15,7 +15,7 @@ sharp.unblock({
 });
 sharp.cache(false);
 
-const inTurn = createLimiter(2);
+const inTurn = pLimit(2);
 
 const shrink = (bytes) =>
   sharp(bytes, { limitInputPixels: MAX_PIXELS, failOn: "error", autoOrient: true })
