@@ -1,16 +1,7 @@
-const PAGE_BYTES = 16 * 1024;
+// A phone's own TextDecoder has no UTF-16.
+import { getBOMEncoding, TextDecoder } from "@exodus/bytes/encoding-lite.js";
 
-/** A file names no charset. Phones decode only UTF-8, so there the other two end in "Preview not available". */
-const charsetOf = (firstBytes, isWhole) => {
-  if (firstBytes[0] === 0xff && firstBytes[1] === 0xfe) return "utf-16le";
-  if (firstBytes[0] === 0xfe && firstBytes[1] === 0xff) return "utf-16be";
-  try {
-    new TextDecoder("utf-8", { fatal: true }).decode(firstBytes, { stream: !isWhole });
-    return "utf-8";
-  } catch {
-    return "windows-1252";
-  }
-};
+const PAGE_BYTES = 16 * 1024;
 
 /**
  * Reads a text file a page at a time, so that its size never matters. `read(start, length)` gives bytes.
@@ -25,7 +16,7 @@ export const textPages = (read) => {
     const bytes = await read(offset, PAGE_BYTES);
     const isLast = bytes.length < PAGE_BYTES;
     offset += bytes.length;
-    decoder ??= new TextDecoder(charsetOf(bytes, isLast));
+    decoder ??= new TextDecoder(getBOMEncoding(bytes) ?? "utf-8");
 
     const text = carried + decoder.decode(bytes, { stream: !isLast });
     const lineEnd = isLast ? -1 : text.lastIndexOf("\n");

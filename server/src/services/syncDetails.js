@@ -1,13 +1,11 @@
 import { LIMITS } from "../../../common/limits.js";
 import { embeddedIds, makeSnippet, partText } from "../mailbox/parse/snippet.js";
-import { readStructure } from "../mailbox/parse/structure.js";
+import { isHtml, readStructure } from "../mailbox/parse/structure.js";
 
 /** How much of a part is fetched at each try. Most text needs the first; a long style block needs more. */
 const SNIPPET_SIZES = [1024, 16 * 1024, 256 * 1024];
 const IMAGE_SEARCH_SIZES = [16 * 1024, LIMITS.bodyBytes];
 const PARTS_TRIED = 3;
-
-const isHtml = (part) => part.mimeType === "text/html";
 
 /** What is known of one message, and the reads `{ part, sizes }` that are still to make. */
 const startDetail = (uid, bodyStructure) => {

@@ -95,6 +95,13 @@ const SNIPPETS = [
   ],
   ["in Shift_JIS", part("text/plain; charset=shift_jis", "\x82\xb1\x82\xf1"), "こん"],
   ["in undeclared Latin-1", ["", "K\xf6ln"], "Köln"],
+  ["in Windows-1252", part("text/plain; charset=windows-1252", "\x93K\xf6ln\x94"), "“Köln”"],
+  ["in UTF-8 labelled as Latin-1", part("text/plain; charset=ISO-8859-1", "K\xc3\xb6ln"), "Köln"],
+  ...[0, 1, 2].map((shift) => [
+    `in undeclared UTF-8 that the first read cuts at byte ${shift} of a character`,
+    ["", "a".repeat(shift) + "\xe8\xaa\x9e".repeat(330) + "\r\n" + "\xe8\xaa\x9e".repeat(300)],
+    "a".repeat(shift) + "語".repeat(140 - shift),
+  ]),
   ["in undeclared UTF-8", ["", "K\xc3\xb6ln"], "Köln"],
   ["of flowed text", part("text/plain; format=flowed; delsp=yes", ["Un ", "broken"]), "Unbroken"],
   [
@@ -174,6 +181,8 @@ it("reads raw 8-bit headers in the charset that the message declares", async () 
   const body = (charset) => part(`text/plain; charset=${charset}`, "x");
   assert.equal((await read("Subject: Gr\xfc\xdfe", body("iso-8859-1"))).subject, "Grüße");
   assert.equal((await read("Subject: \xc4\xe3\xba\xc3", body("gb2312"))).subject, "你好");
+  assert.equal((await read("Subject: \x1b$B$3$s\x1b(B", body("iso-2022-jp"))).subject, "こん");
+  assert.equal((await read("Subject: Gr\xfc\xdfe", body("utf-8"))).subject, "Grüße");
   const nested = await read(
     "Subject: \xcf\xf0\xe8",
     "To: \xdf <y@x.test>",

@@ -1,4 +1,5 @@
 import { LIMITS } from "../../../../common/limits.js";
+import { wholeCharacters } from "./text.js";
 
 const FIELD_BYTES = LIMITS.headerBytes / 8;
 const FIELD_END = /\n(?![ \t])|$/;
@@ -6,7 +7,7 @@ const FIELD_END = /\n(?![ \t])|$/;
 /** Cuts between entries, so that half an address makes no person and half an id no thread. */
 const clipField = (name, field) => {
   if (field.length <= FIELD_BYTES) return field;
-  const start = field.slice(0, FIELD_BYTES);
+  const start = wholeCharacters(Buffer.from(field.slice(0, FIELD_BYTES), "latin1")).toString("latin1");
   if (name === "references") {
     const latest = field.slice(-FIELD_BYTES).replace(/^[^<]*/, "");
     return `${start.slice(0, start.indexOf(">") + 1) || `${name}:`} ${latest}`;

@@ -3,7 +3,7 @@ import { LIMITS } from "../../../../common/limits.js";
 import { parseAddresses } from "./addresses.js";
 import { clipHeaders } from "./clipHeaders.js";
 import { parseDate } from "./date.js";
-import { decodeRawHeaders, decodeWords, oneLine } from "./text.js";
+import { decodeText, decodeWords, oneLine } from "./text.js";
 
 const ADDRESS_FIELDS = Object.entries({ to: "to", cc: "cc", bcc: "bcc", replyTo: "reply-to" });
 
@@ -69,7 +69,7 @@ export const createHeaderParser = () => {
   const addressesIn = (value) => seen.get(value) ?? seen.set(value, parseAddresses(value)).get(value);
 
   const parse = (bytes, charset) => {
-    const fields = libmime.decodeHeaders(decodeRawHeaders(bytes, charset).replace(LINE_SEPARATORS, " "));
+    const fields = libmime.decodeHeaders(decodeText(bytes, charset).replace(LINE_SEPARATORS, " "));
     const message = {};
     addIds(message, fields);
     addPeople(message, fields, addressesIn);

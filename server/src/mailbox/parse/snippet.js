@@ -1,7 +1,8 @@
 import { Parser } from "htmlparser2";
 import libmime from "libmime";
 import { LIMITS } from "../../../../common/limits.js";
-import { decodeText, oneLine } from "./text.js";
+import { isHtml } from "./structure.js";
+import { decodeText, oneLine, wholeCharacters } from "./text.js";
 import { decodeTransfer } from "./transferEncoding.js";
 
 const HIDDEN_TAGS = new Set(["style", "script", "title", "template", "xml", "svg"]);
@@ -10,10 +11,11 @@ const QUOTE_CLASS = /gmail_quote|yahoo_quoted|moz-cite-prefix/;
 const PLENTY = 2 * LIMITS.snippetLength;
 
 /** The text of a part, from all its bytes or the first of them. */
-export const partText = (part, bytes, isWhole) => {
-  const text = decodeText(decodeTransfer(bytes, part.encoding), part.charset);
-  // The last few characters may be what is left of a cut character or escape.
-  return isWhole ? text : text.slice(0, -5);
+export const partText = (part, encoded, isWhole) => {
+  const bytes = decodeTransfer(encoded, part.encoding);
+  if (isWhole) return decodeText(bytes, part.charset, isHtml(part));
+  // The ends may be what is left of a cut escape, or of a character in another multi-byte charset.
+  return decodeText(wholeCharacters(bytes.subarray(0, -2)), part.charset, isHtml(part)).slice(0, -2);
 };
 
 const isQuote = (line = "") => line.startsWith(">");
@@ -68,10 +70,9 @@ const splitHtml = (html) => {
 
 /** `{ snippet, isSettled }`. Unless it is settled, more of the part could give a better snippet. */
 export const makeSnippet = (part, text) => {
-  const split =
-    part.mimeType === "text/html"
-      ? splitHtml(text)
-      : splitPlain(part.flowed ? libmime.decodeFlowed(text, part.delSp) : text);
+  const split = isHtml(part)
+    ? splitHtml(text)
+    : splitPlain(part.flowed ? libmime.decodeFlowed(text, part.delSp) : text);
   const own = oneLine(split.own, LIMITS.snippetLength);
   const quoted = oneLine(split.quoted, LIMITS.snippetLength);
   const isFull = own.length >= LIMITS.snippetLength - 2;

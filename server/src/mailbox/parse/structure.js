@@ -7,6 +7,9 @@ const FILE_NAME_LENGTH = 255;
 // Unnamed parts of other types are machinery, such as a signature, a delivery report or a calendar alternative.
 const FILE_TYPE = /^(image|audio|video)\/|^message\/rfc822$|^application\/(?!.*(signature|pgp-encrypted))/;
 
+// Servers and mailers put these on any text whose charset nobody named.
+const DEFAULT_CHARSET = /ascii|^iso-8859-1$/i;
+
 const NOTES = {
   unreadable: "The server could not describe this message's contents.",
   depth: "Parts of this message are nested too deeply to show.",
@@ -23,7 +26,7 @@ const describe = (node) => {
     // Not every server knows the only part of a message as "1".
     section: node.part ?? "text",
     mimeType: isVague ? libmime.detectMimeType(fileName) : node.type.replace(/^(text)?\/$/, "text/plain"),
-    charset,
+    charset: DEFAULT_CHARSET.test(charset) ? undefined : charset,
     flowed: /^flowed$/i.test(format),
     delSp: /^yes$/i.test(delsp),
     contentId: node.id?.replace(/[<>\s]/g, "") || undefined,
@@ -39,7 +42,7 @@ const fallbackName = (node, part) => {
   return `${oneLine(node.envelope?.subject ?? "", 80) || "message"}.eml`;
 };
 
-const isHtml = (part) => part.mimeType === "text/html";
+export const isHtml = (part) => part.mimeType === "text/html";
 const NO_BODY = { texts: [], htmls: [] };
 
 /**
@@ -90,8 +93,8 @@ export const readStructure = (root) => {
   };
 };
 
-/** The charset that the message declares for its text. */
+/** The charset that the message declares for its text, for headers that are not in UTF-8. */
 export const declaredCharset = (root) => {
   const charsets = readStructure(root).parts.map((part) => part.charset);
-  return charsets.find((charset) => charset && !/ascii/i.test(charset));
+  return charsets.find((charset) => charset && !/^utf/i.test(charset));
 };

@@ -1,5 +1,6 @@
 import libmime from "libmime";
-import { decodeText } from "../../mailbox/parse/text.js";
+import { isHtml } from "../../mailbox/parse/structure.js";
+import { decodeText, wholeCharacters } from "../../mailbox/parse/text.js";
 import { cidImages } from "./cidImages.js";
 import { downloadParts } from "./downloadParts.js";
 import { plainTextOf, sanitisedHtmlOf } from "./html.js";
@@ -12,18 +13,11 @@ const NOTES = {
 };
 const NO_HTML = { html: null, htmlWithImages: null, hasOwnColours: false };
 
-// A tag that can be read byte by byte is not in UTF-16, whatever it says.
-const META_CHARSET = /<meta[^<>]{0,200}charset=["']?(?!utf-16|unicode)([\w-]+)/i;
-const isHtml = (part) => part.mimeType === "text/html";
-
-const charsetOf = (part, bytes) => {
-  // Dovecot reports "us-ascii" for a part that names no charset.
-  const isUnstated = isHtml(part) && (!part.charset || /ascii/i.test(part.charset));
-  return (isUnstated && META_CHARSET.exec(bytes.toString("latin1", 0, 2048))?.[1]) || part.charset;
-};
-
-const decodePart = (part, bytes) => {
-  const text = decodeText(bytes, charsetOf(part, bytes)).replace(/\r\n?/g, "\n");
+const decodePart = (part, { bytes, cut }) => {
+  const text = decodeText(cut ? wholeCharacters(bytes) : bytes, part.charset, isHtml(part)).replace(
+    /\r\n?/g,
+    "\n",
+  );
   return part.flowed ? libmime.decodeFlowed(text, part.delSp) : text;
 };
 
@@ -45,7 +39,7 @@ const renderHtml = async (htmls, plain, images) => {
 export const readBody = async (mailbox, location) => {
   const parts = await mailbox.readParts(location);
   const downloads = await downloadParts(mailbox, location, [...parts.htmls, ...parts.texts]);
-  const textOf = (part) => decodePart(part, downloads.get(part.partId).bytes);
+  const textOf = (part) => decodePart(part, downloads.get(part.partId));
 
   const plain = parts.texts
     .filter((part) => !isHtml(part))
