@@ -21,6 +21,7 @@ export const LIMITS = Object.freeze({
 
   attachmentTotalBytes: 25 * MB,
   attachmentCount: 100,
+  uploadsAtOnceBytes: 200 * MB,
   downloadWithoutAskingBytes: 25 * MB,
 
   deadlineMs: 30_000,

@@ -1,7 +1,10 @@
 import assert from "node:assert/strict";
+import { once } from "node:events";
+import { request } from "node:http";
 import { Readable } from "node:stream";
 import { test } from "node:test";
 import { setTimeout as sleep } from "node:timers/promises";
+import { LIMITS } from "../../common/limits.js";
 import { startTestBackend } from "../../testkit/backend.js";
 import { ApiError } from "../src/core/ApiError.js";
 import { createStandIn } from "../src/mailbox/memory/index.js";
@@ -72,4 +75,28 @@ test("an upload may outlast the deadline while it makes progress", async (t) => 
 
 test("an upload that stalls times out, and sends nothing", async (t) => {
   assert.deepEqual(await upload(t, (bytes) => stallAfter(bytes.subarray(0, -10))), [504, 0]);
+});
+
+test("large sends wait while the backend holds too many, and small ones still go", async (t) => {
+  const standIn = createStandIn();
+  const { url } = await started(startTestBackend({ sample: standIn }), t);
+  const api = await signIn(url, { ...standIn.settings, ...standIn.login });
+  const headers = {
+    Authorization: `Bearer ${api.token}`,
+    "Content-Type": "multipart/form-data; boundary=x",
+    "Content-Length": LIMITS.attachmentTotalBytes,
+  };
+  const stalled = Array.from({ length: LIMITS.uploadsAtOnceBytes / LIMITS.attachmentTotalBytes + 1 }, () =>
+    request(`${url}/send`, { method: "POST", headers }).on("error", () => {}),
+  );
+  stalled.forEach((upload) => upload.flushHeaders());
+  const [refusal] = await Promise.race(stalled.map((upload) => once(upload, "response")));
+  assert.equal(refusal.statusCode, 503);
+
+  const sendLarge = () => api.send(newMessage({ html: "large ".repeat(200_000) }));
+  assert.equal((await sendLarge()).body.error.code, "temporarily_refused");
+  assert.equal((await api.send(newMessage())).status, 200);
+  stalled.forEach((upload) => upload.destroy());
+  while ((await sendLarge()).status !== 200);
+  assert.equal(standIn.relayed.length, 2);
 });

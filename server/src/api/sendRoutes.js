@@ -1,6 +1,7 @@
 import { Router } from "express";
 import { ApiError } from "../core/ApiError.js";
 import { messageSchema, sendIdSchema } from "../schemas/sendSchemas.js";
+import { uploadBudget } from "./uploadBudget.js";
 import { parse } from "./validate.js";
 
 export const sendRoutes = ({ sender }) =>
@@ -8,7 +9,7 @@ export const sendRoutes = ({ sender }) =>
     .get("/send/:id", async (req, res) => {
       res.json({ filed: await sender.isFiled(res.locals.account, parse(sendIdSchema, req.params).id) });
     })
-    .post("/send", async (req, res) => {
+    .post("/send", uploadBudget(), async (req, res) => {
       const { readUpload } = await import("./upload.js");
       const upload = await readUpload(req, res);
       const message = parse(messageSchema, upload.message);
