@@ -4,10 +4,11 @@ import { mkdtempSync, readFileSync, rmSync, writeFileSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { after, before, describe, test } from "node:test";
+import { elsewhere } from "../testkit/elsewhere.js";
 import { startSimulator } from "../testkit/simulators/index.js";
 import { startSmtp } from "../testkit/smtp.js";
 import { ROOT } from "../tools/setup/shell.js";
-import { elsewhere, receive } from "./support/servers.js";
+import { receive } from "./support/servers.js";
 
 describe("tools/people.js", () => {
   const dir = mkdtempSync(join(tmpdir(), "people-tool-"));

@@ -1,13 +1,9 @@
-import { existsSync } from "node:fs";
-import { delimiter, join } from "node:path";
+import { findProgram } from "../../tools/setup/shell.js";
 
 const NAMES = ["chromium", "chromium-browser", "google-chrome"];
 
 const findChromium = () => {
-  const onPath = process.env.PATH.split(delimiter).flatMap((folder) =>
-    NAMES.map((name) => join(folder, name)),
-  );
-  const found = process.env.CHROMIUM ?? onPath.find((path) => existsSync(path));
+  const found = process.env.CHROMIUM ?? NAMES.map(findProgram).find(Boolean);
   if (!found) throw new Error("Chromium is missing. Install Debian's chromium, or set CHROMIUM to its path.");
   return found;
 };

@@ -1,3 +1,4 @@
+import { onServer as heldOnServer } from "../../testkit/elsewhere.js";
 import { makeMail } from "../../testkit/mail.js";
 
 /** Puts messages in a user's mailbox, oldest first and a minute apart. Each is makeMail's fields, `folder` and `flags`. */
@@ -14,15 +15,10 @@ export const BEN = "Ben Okoro <ben@two.test>";
 export const CLEO = "Cleo Park <cleo@three.test>";
 
 /** A folder as another client sees it: each subject with its flags. */
-export const onServer = async (user, folder) => {
-  const imap = await user.client();
-  const { exists } = await imap.mailboxOpen(folder, { readOnly: true });
-  const messages = exists ? await imap.fetchAll("1:*", { envelope: true, flags: true }) : [];
-  await imap.logout();
-  return Object.fromEntries(
-    messages.map(({ envelope, flags }) => [
-      envelope.subject,
+export const onServer = async (user, folder) =>
+  Object.fromEntries(
+    (await heldOnServer(user, folder)).map(({ subject, flags }) => [
+      subject,
       [...flags].filter((flag) => flag !== "\\Recent").sort(),
     ]),
   );
-};

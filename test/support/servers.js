@@ -1,5 +1,6 @@
 import { after, before } from "node:test";
 import { startTestBackend } from "../../testkit/backend.js";
+import { onServer } from "../../testkit/elsewhere.js";
 import { makeMail } from "../../testkit/mail.js";
 import { startSimulator } from "../../testkit/simulators/index.js";
 
@@ -27,26 +28,6 @@ export const receive = async (user, from, subject, { folder = "inbox", flags, ..
   const raw = await makeMail({ from, to: user.email, subject, date, ...fields });
   return { raw, uid: await user.append(user.folders[folder] ?? folder, raw, { flags, date }) };
 };
-
-/** Runs `work` as another mail client that has the folder open. */
-export const elsewhere = async (user, folder, work) => {
-  const client = await user.client();
-  try {
-    await client.mailboxOpen(user.folders[folder] ?? folder);
-    return await work(client);
-  } finally {
-    await client.logout();
-  }
-};
-
-/** What the server holds in a folder, `\Deleted` mail included. */
-export const onServer = (user, folder) =>
-  elsewhere(user, folder, async (client) => {
-    const rows = client.mailbox.exists
-      ? await client.fetchAll("1:*", { envelope: true, flags: true, source: true })
-      : [];
-    return rows.map(({ envelope, flags, source }) => ({ ...envelope, flags, source: String(source) }));
-  });
 
 export const subjectsOnServer = async (user, folder) =>
   (await onServer(user, folder))

@@ -1,9 +1,10 @@
 import assert from "node:assert/strict";
 import { before, describe, test } from "node:test";
+import { elsewhere } from "../../testkit/elsewhere.js";
 import { createRandom } from "../../testkit/random.js";
 import { noNetwork, startPhone } from "../support/phone.js";
 import { assertConsistent, pictureOf } from "../support/picture.js";
-import { elsewhere, receive, useServers } from "../support/servers.js";
+import { receive, useServers } from "../support/servers.js";
 
 const PAGE_SIZES = { first: 2, headers: 8, details: 12 };
 const random = createRandom(5);

@@ -1,10 +1,11 @@
 import assert from "node:assert/strict";
 import { describe, test } from "node:test";
+import { elsewhere, onServer } from "../../testkit/elsewhere.js";
 import { samplePdf } from "../../testkit/mail.js";
 import { SIMULATORS } from "../../testkit/simulators/index.js";
 import { startPhone } from "../support/phone.js";
 import { assertConsistent, pictureOf } from "../support/picture.js";
-import { elsewhere, onServer, receive, useServers } from "../support/servers.js";
+import { receive, useServers } from "../support/servers.js";
 
 const BY_UID = { uid: true };
 const PAGE_SIZES = { first: 4, headers: 30, details: 30 };

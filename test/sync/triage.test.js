@@ -1,9 +1,10 @@
 import assert from "node:assert/strict";
 import { describe, test } from "node:test";
+import { elsewhere, onServer } from "../../testkit/elsewhere.js";
 import { SIMULATORS } from "../../testkit/simulators/index.js";
 import { noNetwork, startPhone } from "../support/phone.js";
 import { assertConsistent } from "../support/picture.js";
-import { elsewhere, onServer, receive, subjectsOnServer, useServers } from "../support/servers.js";
+import { receive, subjectsOnServer, useServers } from "../support/servers.js";
 
 const [ADA, BO, CY] = ["ada@one.test", "bo@two.test", "cy@three.test"];
 

@@ -4,7 +4,7 @@ import { openDatabase } from "./database.js";
 import { openFiles } from "./files.js";
 
 /** Secure storage that lasts as long as the map does. */
-export const secretsIn = (map) => ({
+const secretsIn = (map) => ({
   get: async (key) => map.get(key) ?? null,
   set: async (key, value) => void map.set(key, value),
   remove: async (key) => void map.delete(key),

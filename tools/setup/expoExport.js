@@ -4,7 +4,7 @@ import { ROOT, run } from "./shell.js";
 import { whenStale } from "./stamps.js";
 
 const APP = join(ROOT, "mobile");
-export const WEB_DIR = join(APP, "dist");
+const WEB_DIR = join(APP, "dist");
 
 export const expoExport = (platforms, outDir, env) =>
   run(

@@ -17,7 +17,7 @@ const toParties = (list) => {
 };
 
 /** The Date header, unless it is missing or over a day after arrival. */
-export const messageTime = ({ sentAt, arrivedAt }) => {
+const messageTime = ({ sentAt, arrivedAt }) => {
   const time = sentAt > 0 && sentAt <= arrivedAt + DAY_MS ? sentAt : arrivedAt;
   return Math.min(Math.max(time, 0), LATEST_TIME);
 };

@@ -11,7 +11,7 @@ const NAT64 = ipaddr.parseCIDR("64:ff9b::/96");
 /** A host as it goes on the wire: punycode for a name, and the usual spelling for `0x7f.1` and its kind. */
 export const asciiHost = (host) => (isIP(host) ? ipaddr.parse(host).toString() : domainToASCII(host));
 
-export const isPublicAddress = (address) => {
+const isPublicAddress = (address) => {
   const parsed = ipaddr.process(address);
   if (parsed.kind() === "ipv4") return parsed.range() === "unicast";
   // An IPv6-only backend reaches every IPv4 server through NAT64, so the address inside decides.

@@ -2,10 +2,11 @@ import assert from "node:assert/strict";
 import { randomBytes } from "node:crypto";
 import { buffer } from "node:stream/consumers";
 import { after, before, beforeEach, it } from "node:test";
+import { elsewhere } from "../../../testkit/elsewhere.js";
 import { makeMail } from "../../../testkit/mail.js";
 import { startSimulator } from "../../../testkit/simulators/index.js";
 import { mapLines, reply } from "../../../testkit/simulators/wire.js";
-import { elsewhere, fill, reader, startMailboxes } from "./support.js";
+import { fill, reader, startMailboxes } from "./support.js";
 
 const imap = startMailboxes();
 let server, user, box;
@@ -42,7 +43,9 @@ it("searches a folder whose list of flags is refused or partial", async () => {
 
 it("fails rather than take a refused, partial or garbled search for deletions", async () => {
   const onSearch = (pattern, answer) =>
-    on(new RegExp(`FETCH|${pattern}`), (next, session, name) => (/FETCH/.test(name) ? partialScan() : answer));
+    on(new RegExp(`FETCH|${pattern}`), (next, session, name) =>
+      /FETCH/.test(name) ? partialScan() : answer,
+    );
   onSearch("UNSEEN", reply("NO Search failed"));
   await assert.rejects(state(), { code: "server_refused", extra: { detail: "Search failed" } });
   onSearch("UNDELETED", reply("OK Done", "* SEARCH 1 2 3"));

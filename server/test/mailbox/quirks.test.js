@@ -1,8 +1,9 @@
 import assert from "node:assert/strict";
 import { after, it } from "node:test";
 import { ImapFlow } from "imapflow";
+import { elsewhere } from "../../../testkit/elsewhere.js";
 import { startSimulator } from "../../../testkit/simulators/index.js";
-import { elsewhere, fill, rawMail, reader, startMailboxes } from "./support.js";
+import { fill, rawMail, reader, startMailboxes } from "./support.js";
 
 const imap = startMailboxes();
 after(() => imap.close());

@@ -1,11 +1,12 @@
 import assert from "node:assert/strict";
 import { buffer } from "node:stream/consumers";
 import { after, before, describe, it } from "node:test";
+import { elsewhere } from "../../../testkit/elsewhere.js";
 import { unpackUids } from "../../../common/uidSet.js";
 import { makeMail, samplePng } from "../../../testkit/mail.js";
 import { SIMULATORS, startSimulator } from "../../../testkit/simulators/index.js";
 import { fillMailbox } from "../../../tools/bench/fillMailbox.js";
-import { elsewhere, fill, note, reader, startMailboxes } from "./support.js";
+import { fill, note, reader, startMailboxes } from "./support.js";
 
 const SERVERS = [...["dovecot", ...SIMULATORS].map((name) => [name]), ["courier", { uidplus: false }]];
 const COUNT = 60;

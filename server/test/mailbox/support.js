@@ -43,12 +43,3 @@ export const note = (subject) =>
 export const fill = async (user, count, folder = "INBOX") => {
   for (let number = 1; number <= count; number += 1) await user.append(folder, note(number));
 };
-
-/** Runs `work(client)` as another client that has `folder` open. */
-export const elsewhere = async (user, folder, work) => {
-  const client = await user.client();
-  await client.mailboxOpen(folder);
-  const result = await work(client);
-  await client.logout();
-  return result;
-};

@@ -1,5 +1,6 @@
 import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
+import { onServer } from "../../../testkit/elsewhere.js";
 
 /** Calls the backend at `url`. An answer is `{ status, headers, bytes, body }`, with `body` parsed if it is JSON. */
 export const apiAt = (url, token) => {
@@ -77,10 +78,4 @@ export const deliverTo = async (user, raw) => {
 };
 
 /** The raw messages in the user's Sent folder. */
-export const sentOf = async (user) => {
-  const client = await user.client();
-  const { exists } = await client.mailboxOpen("Sent");
-  const messages = exists ? await client.fetchAll("1:*", { source: true }) : [];
-  await client.logout();
-  return messages.map(({ source }) => source);
-};
+export const sentOf = async (user) => (await onServer(user, "Sent")).map(({ bytes }) => bytes);

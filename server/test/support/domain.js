@@ -6,7 +6,7 @@ import { createDiscovery } from "../../src/services/discovery/index.js";
 import { listen, startDeadServer, started } from "./servers.js";
 
 /** Not a reserved name, since those are never searched. Only the test's own DNS server is ever asked about it. */
-export const DOMAIN = "firm.org";
+const DOMAIN = "firm.org";
 
 export const ca = makeCertificate({ name: "Test Authority" });
 export const certificateFor = (name) => makeCertificate({ name, ca });

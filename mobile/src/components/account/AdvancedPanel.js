@@ -1,10 +1,10 @@
-import { ChevronDown, ChevronUp, IdCard, SlidersHorizontal } from "lucide-react-native";
+import { ChevronDown, ChevronUp, SlidersHorizontal } from "lucide-react-native";
 import { useFormContext } from "react-hook-form";
 import { Pressable, Text, View } from "react-native";
 import { t } from "../../i18n";
 import tokens from "../../theme/tokens.json";
-import { SHORT_TEXT } from "../../utils/fieldRules";
 import FormField from "../FormField";
+import { USERNAME_FIELD } from "./fieldKinds";
 import ServerFields from "./ServerFields";
 
 /** The fields stay mounted while it is closed, so that they are still checked. */
@@ -27,9 +27,7 @@ const AdvancedPanel = ({ isOpen, onToggle }) => {
       <View className="gap-4 pt-2" style={{ display: isOpen ? "flex" : "none" }}>
         <FormField
           name="username"
-          label={t("field.username")}
-          icon={IdCard}
-          rules={SHORT_TEXT}
+          {...USERNAME_FIELD}
           hint={t("account.usernameHint")}
           onChangeText={() => setValue("typed.username", true)}
         />

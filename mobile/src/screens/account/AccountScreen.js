@@ -1,8 +1,9 @@
-import { AtSign, Info, LockKeyhole, MailPlus, UserRound } from "lucide-react-native";
+import { Info, MailPlus } from "lucide-react-native";
 import { useEffect, useRef, useState } from "react";
 import { useFormContext } from "react-hook-form";
 import { Dimensions, Keyboard, View } from "react-native";
 import AdvancedPanel from "../../components/account/AdvancedPanel";
+import { EMAIL_FIELD, NAME_FIELD, passwordField } from "../../components/account/fieldKinds";
 import ServerSummary from "../../components/account/ServerSummary";
 import Callout from "../../components/Callout";
 import ErrorNotice from "../../components/ErrorNotice";
@@ -11,7 +12,6 @@ import FormScreen from "../../components/FormScreen";
 import Hero from "../../components/Hero";
 import MainButton from "../../components/MainButton";
 import { t } from "../../i18n";
-import { EMAIL, passwordRules, SHORT_TEXT } from "../../utils/fieldRules";
 import { useConnect } from "./hooks/useConnect";
 import { useDiscovery } from "./hooks/useDiscovery";
 
@@ -46,12 +46,8 @@ const AccountScreen = ({ account }) => {
       {!account && <Hero icon={MailPlus} size={64} title={t("account.add")} line={t("account.addHint")} />}
       <FormField
         name="email"
-        label={t("field.email")}
-        icon={AtSign}
-        rules={EMAIL}
-        inputMode="email"
+        {...EMAIL_FIELD}
         autoComplete="email"
-        placeholder={t("field.emailExample")}
         enterKeyHint="next"
         onBlur={discovery.lookUpNow}
         onSubmitEditing={() => setFocus("displayName")}
@@ -66,22 +62,14 @@ const AccountScreen = ({ account }) => {
       )}
       <FormField
         name="displayName"
-        label={t("field.displayName")}
-        icon={UserRound}
-        rules={SHORT_TEXT}
-        autoCapitalize="words"
+        {...NAME_FIELD}
         autoComplete="name"
-        placeholder={t("field.displayNameExample")}
         enterKeyHint="next"
         onSubmitEditing={() => setFocus("password")}
       />
       <FormField
         name="password"
-        label={t("field.password")}
-        icon={LockKeyhole}
-        rules={passwordRules(!account)}
-        secret
-        hint={account && t("field.passwordKept")}
+        {...passwordField(Boolean(account))}
         autoComplete={account ? "off" : "current-password"}
         enterKeyHint="go"
         onSubmitEditing={connectIfShown}

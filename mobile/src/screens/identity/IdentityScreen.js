@@ -1,5 +1,6 @@
-import { AtSign, CircleCheck, IdCard, LockKeyhole, UserRound } from "lucide-react-native";
+import { CircleCheck } from "lucide-react-native";
 import { useController, useWatch } from "react-hook-form";
+import { EMAIL_FIELD, NAME_FIELD, passwordField, USERNAME_FIELD } from "../../components/account/fieldKinds";
 import ServerFields from "../../components/account/ServerFields";
 import Callout from "../../components/Callout";
 import ErrorNotice from "../../components/ErrorNotice";
@@ -11,7 +12,6 @@ import Card from "../../components/settings/Card";
 import SwitchRow from "../../components/settings/SwitchRow";
 import TextButton from "../../components/TextButton";
 import { t } from "../../i18n";
-import { EMAIL, passwordRules, SHORT_TEXT } from "../../utils/fieldRules";
 import { useIdentityActions } from "./hooks/useIdentityActions";
 
 const SMTP_MODES = ["account", "custom"].map((key) => ({ key, label: t(`identity.mode.${key}`) }));
@@ -25,22 +25,8 @@ const IdentityScreen = ({ accountId, accountEmail, identity }) => {
 
   return (
     <FormScreen title={t(identity ? "identity.edit" : "identity.add")} subtitle={accountEmail}>
-      <FormField
-        name="name"
-        label={t("field.displayName")}
-        icon={UserRound}
-        rules={SHORT_TEXT}
-        autoCapitalize="words"
-        placeholder={t("field.displayNameExample")}
-      />
-      <FormField
-        name="email"
-        label={t("field.email")}
-        icon={AtSign}
-        rules={EMAIL}
-        inputMode="email"
-        placeholder={t("field.emailExample")}
-      />
+      <FormField name="name" {...NAME_FIELD} />
+      <FormField name="email" {...EMAIL_FIELD} />
       <FormField
         name="signature"
         label={t("field.signature")}
@@ -63,22 +49,8 @@ const IdentityScreen = ({ accountId, accountEmail, identity }) => {
       {isCustom && (
         <>
           <ServerFields service="smtp" />
-          <FormField
-            name="smtpUser"
-            label={t("field.username")}
-            icon={IdCard}
-            rules={SHORT_TEXT}
-            hint={t("identity.usernameHint")}
-          />
-          <FormField
-            name="smtpPassword"
-            label={t("field.password")}
-            icon={LockKeyhole}
-            rules={passwordRules(!hasSavedPassword)}
-            secret
-            autoComplete="off"
-            hint={hasSavedPassword && t("field.passwordKept")}
-          />
+          <FormField name="smtpUser" {...USERNAME_FIELD} hint={t("identity.usernameHint")} />
+          <FormField name="smtpPassword" {...passwordField(hasSavedPassword)} autoComplete="off" />
         </>
       )}
       <ErrorNotice error={failure} />

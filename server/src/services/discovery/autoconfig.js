@@ -22,7 +22,7 @@ const parser = new XMLParser({
 });
 
 /** Reads the servers from a file in Thunderbird's autoconfig format, or gives null if it is something else. */
-export const parseAutoconfig = (xml, { email, localPart, domain }) => {
+const parseAutoconfig = (xml, { email, localPart, domain }) => {
   const provider = parser.parse(xml).clientConfig?.emailProvider;
   if (!provider) return null;
 
