@@ -8,9 +8,10 @@ import { selectScope } from "../../redux/slices/settingsSlice";
 import IconAction from "../IconAction";
 import ScopePicker from "./ScopePicker";
 
-const PeopleHeader = ({ isRefreshing, onRefresh }) => {
+const PeopleHeader = ({ hasRows, isRefreshing, onRefresh }) => {
   const navigation = useNavigation();
-  const { data: counts } = useCountPeopleQuery(useSelector(selectScope));
+  // Counting reads every person, so it waits until the first rows are on screen.
+  const { data: counts } = useCountPeopleQuery(useSelector(selectScope), { skip: !hasRows });
   const summary = [counts?.people && t("people.count", counts), counts?.unread && t("people.unread", counts)];
 
   return (

@@ -59,7 +59,7 @@ const PeopleScreen = ({ navigation }) => {
   return (
     <>
       <Screen>
-        <PeopleHeader isRefreshing={isRefreshing} onRefresh={refresh} />
+        <PeopleHeader hasRows={Boolean(rows)} isRefreshing={isRefreshing} onRefresh={refresh} />
         <SearchField value={searchText} onChangeText={setSearchText} />
         <FilterChips />
         <SyncStatus />
