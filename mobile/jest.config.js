@@ -10,7 +10,7 @@ const project = (platform) => {
     moduleNameMapper: { ...preset.moduleNameMapper, "\\.css$": "<rootDir>/test/support/noStyles.js" },
     // These are published as ES modules or JSX.
     transformIgnorePatterns: [
-      "/node_modules/(?!@?react-native|@?expo|@react-navigation|lucide|nativewind|@reduxjs|react-redux|immer|@exodus|p-limit|yocto-queue)",
+      "/node_modules/(?!@?react-native|@?expo|@react-navigation|lucide|nativewind|@reduxjs|react-redux|immer|p-limit|yocto-queue)",
     ],
   };
 };

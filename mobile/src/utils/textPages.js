@@ -1,14 +1,12 @@
-// A phone's own TextDecoder has no UTF-16.
-import { getBOMEncoding, TextDecoder } from "@exodus/bytes/encoding-lite.js";
-
 const PAGE_BYTES = 16 * 1024;
 
 /**
  * Reads a text file a page at a time, so that its size never matters. `read(start, length)` gives bytes.
  * Each call of the result gives `{ text, isLast }`; a page ends at a line break where it has one.
+ * Phones decode only UTF-8, so another charset rejects, and the file is offered for sharing instead.
  */
 export const textPages = (read) => {
-  let decoder;
+  const decoder = new TextDecoder("utf-8", { fatal: true });
   let offset = 0;
   let carried = "";
 
@@ -16,7 +14,6 @@ export const textPages = (read) => {
     const bytes = await read(offset, PAGE_BYTES);
     const isLast = bytes.length < PAGE_BYTES;
     offset += bytes.length;
-    decoder ??= new TextDecoder(getBOMEncoding(bytes) ?? "utf-8");
 
     const text = carried + decoder.decode(bytes, { stream: !isLast });
     const lineEnd = isLast ? -1 : text.lastIndexOf("\n");

@@ -51,10 +51,10 @@ describe("text files", () => {
     expect((await readAll(Buffer.from("語".repeat(20_000)))).join("")).toBe("語".repeat(20_000));
   });
 
-  test("a byte order mark names the charset and is not shown", async () => {
-    const utf16 = Buffer.from("\ufeffGrüße", "utf16le");
-    for (const bytes of [utf16, Buffer.from(utf16).swap16(), Buffer.from("\ufeffGrüße")])
-      expect(await readAll(bytes)).toEqual(["Grüße"]);
+  test("a byte order mark is not shown, and other charsets are refused, not garbled", async () => {
+    expect(await readAll(Buffer.from("\ufeffGrüße"))).toEqual(["Grüße"]);
+    await expect(readAll(Buffer.from("\ufeffGrüße", "utf16le"))).rejects.toThrow();
+    await expect(readAll(Buffer.from("Grüße", "latin1"))).rejects.toThrow();
   });
 });
 
