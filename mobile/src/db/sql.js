@@ -10,7 +10,7 @@ export const LIST = "(SELECT value FROM json_each(?))";
  * The OFFSET keeps SQLite from flattening the inner query, which would parse each row once for every column.
  */
 export const rowsOf = (columns) =>
-  `(SELECT ${columns.map((column, index) => `item ->> ${index} AS ${column}`).join(", ")}
+  `(SELECT ${columns.map((column, index) => `item ->> '$[${index}]' AS ${column}`).join(", ")}
     FROM (SELECT jsonb(value) AS item FROM json_each(?) LIMIT -1 OFFSET 0))`;
 
 export const insertRows = async (db, table, columns, rows) => {

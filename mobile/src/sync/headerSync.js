@@ -43,7 +43,7 @@ export const syncHeaders = async ({ store, call, pageSizes }, found, { shouldSto
       pages: 0,
       unfetched: new Set(backlog.missing),
     }));
-  const pace = createPace({ first: pageSizes.first * 2, most: pageSizes.headers });
+  const pace = createPace({ first: pageSizes.first, most: pageSizes.headers });
 
   const next = () => {
     const backlog = !shouldStop() && nextBacklog(backlogs);

@@ -1,4 +1,5 @@
 import { blamesMessage } from "./errors.js";
+import { fetchRows } from "./fetchRows.js";
 import { openFolder } from "./openFolder.js";
 import { incompleteAnswer, searchUids } from "./search.js";
 
@@ -16,9 +17,11 @@ const searchFlags = async (client, total) => {
 /** One command in place of three: quicker for a small folder, and under Yahoo's MESSAGELIMIT, which pages each. */
 const scanFlags = async (client) => {
   const flagsByUid = new Map();
-  for await (const { uid, flags } of client.fetch("1:*", { flags: true }, { uid: true })) {
-    if (uid && flags) flagsByUid.set(uid, flags);
-  }
+  const keep = ({ uid, flags }) => uid && flags && flagsByUid.set(uid, flags);
+  // imapflow's own fetch costs more, but it pages.
+  if (client.messageLimit)
+    for await (const row of client.fetch("1:*", { flags: true }, { uid: true })) keep(row);
+  else await fetchRows(client, { set: "1:*" }, { names: ["FLAGS"], needs: "flags" }, keep);
   const uids = [...flagsByUid.keys()].sort((a, b) => a - b);
   const where = (flag, isSet) => uids.filter((uid) => flagsByUid.get(uid).has(flag) === isSet);
   const count = uids.length;
