@@ -13,6 +13,8 @@ export const uploadBudget = () => {
     if (bytes > ALWAYS_TAKEN_BYTES) {
       if (held + bytes > LIMITS.uploadsAtOnceBytes)
         throw new ApiError("temporarily_refused", { detail: "The backend is sending other large messages" });
+      // A caller that has gone already would never give its share back.
+      res.locals.signal.throwIfAborted();
       held += bytes;
       res.once("close", () => (held -= bytes));
     }

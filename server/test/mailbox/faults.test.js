@@ -6,6 +6,7 @@ import { elsewhere } from "../../../testkit/elsewhere.js";
 import { makeMail } from "../../../testkit/mail.js";
 import { startSimulator } from "../../../testkit/simulators/index.js";
 import { mapLines, reply } from "../../../testkit/simulators/wire.js";
+import { fillMailbox } from "../../../tools/bench/fillMailbox.js";
 import { fill, reader, startMailboxes } from "./support.js";
 
 const imap = startMailboxes();
@@ -67,15 +68,29 @@ it("leaves out only the message that cannot be fetched, and still gives it detai
   );
 });
 
-it("gets past a message over which the server hangs up", async () => {
-  on(/FETCH/, async (next, session) => {
-    const answer = await next();
-    const bad = answer.lines.findIndex((line) => line.includes("UID 7 "));
-    if (bad < 0) return answer;
-    session.client.send(...answer.lines.slice(0, bad), "* BYE FETCH failed: Internal error occurred.");
-    return new Promise(session.client.end);
-  });
-  assert.deepEqual(await uids(), allBut(7));
+it("gets past a message over which the server hangs up, however many replies are still unread", async () => {
+  const crowded = await server.addUser();
+  fillMailbox(crowded, { seed: 1, count: 2000, others: [] });
+  for (const [mailbox, count, badUid] of [
+    [box, 20, 7],
+    [reader(imap.open(crowded.account)), 2000, 1990],
+  ]) {
+    on(/FETCH/, async (next, session) => {
+      const answer = await next();
+      const bad = answer.lines.findIndex((line) => line.includes(`UID ${badUid} `));
+      if (bad < 0) return answer;
+      session.client.send(...answer.lines.slice(0, bad), "* BYE FETCH failed: Internal error occurred.");
+      return new Promise(session.client.end);
+    });
+    const { messages } = await mailbox.sync({ limit: count });
+    assert.deepEqual([messages.length, messages.some(({ uid }) => uid === badUid)], [count - 1, false]);
+  }
+});
+
+it("takes flags in any letter case", async () => {
+  await elsewhere(user, "INBOX", (client) => client.messageFlagsAdd("2:20", ["\\Seen"]));
+  on(/FETCH/, async (next) => mapLines(await next(), (line) => line.replace("Seen", "SEEN")));
+  assert.equal((await state()).windows[0].unread, "1");
 });
 
 it("fails when no message at all can be fetched", async () => {

@@ -102,6 +102,16 @@ export class Client extends ImapFlow {
     return pause ? pause.then(() => super.handleResponse(data)) : super.handleResponse(data);
   }
 
+  /** Replies that still wait for their turn when the server hangs up are read first. The last may say why it did. */
+  closeConnection() {
+    const isHangUp = this.beforeReply && !this.closedByClient && !this._closePending;
+    const holdsInput = (stream) =>
+      stream && !stream.destroyed && stream.writableLength + stream.readableLength > 0;
+    if (isHangUp && [this._inflate, this.streamer].some(holdsInput))
+      setImmediate(() => this.closeConnection());
+    else super.closeConnection();
+  }
+
   async settleRequest(request, reply, hasTrailingData) {
     const isRefused = /^(NO|BAD)$/i.test(reply.command);
     const detail = isRefused

@@ -17,18 +17,24 @@ const searchFlags = async (client, total) => {
 /** One command in place of three: quicker for a small folder, and under Yahoo's MESSAGELIMIT, which pages each. */
 const scanFlags = async (client) => {
   const flagsByUid = new Map();
-  const keep = ({ uid, flags }) => uid && flags && flagsByUid.set(uid, flags);
+  const keep = ({ uid, flags }) =>
+    uid &&
+    flags &&
+    flagsByUid.set(
+      uid,
+      [...flags].map((flag) => flag.toLowerCase()),
+    );
   // imapflow's own fetch costs more, but it pages.
   if (client.messageLimit)
     for await (const row of client.fetch("1:*", { flags: true }, { uid: true })) keep(row);
   else await fetchRows(client, { set: "1:*" }, { names: ["FLAGS"], needs: "flags" }, keep);
   const uids = [...flagsByUid.keys()].sort((a, b) => a - b);
-  const where = (flag, isSet) => uids.filter((uid) => flagsByUid.get(uid).has(flag) === isSet);
+  const where = (flag, isSet) => uids.filter((uid) => flagsByUid.get(uid).includes(flag) === isSet);
   const count = uids.length;
   return {
-    all: where("\\Deleted", false),
-    unread: where("\\Seen", false),
-    starred: where("\\Flagged", true),
+    all: where("\\deleted", false),
+    unread: where("\\seen", false),
+    starred: where("\\flagged", true),
     count,
   };
 };
