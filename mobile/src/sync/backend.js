@@ -36,7 +36,7 @@ export const createBackend = ({ fetch, apiUrl }) => {
   const call = async (path, { method, query, body, form, signal, extraMs = 0, ...caller } = {}) => {
     const controller = new AbortController();
     const abort = () => controller.abort();
-    // Node 20's fetch can leave a body pending for ever after an abort.
+    // An abort ends the call even if fetch leaves its body pending.
     const abandoned = new Promise((_, reject) => controller.signal.addEventListener("abort", reject));
     const timer = setTimeout(abort, TIMEOUT_MS + extraMs);
     signal?.addEventListener("abort", abort);

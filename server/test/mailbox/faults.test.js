@@ -2,6 +2,7 @@ import assert from "node:assert/strict";
 import { randomBytes } from "node:crypto";
 import { buffer } from "node:stream/consumers";
 import { after, before, beforeEach, it } from "node:test";
+import { unpackUids } from "../../../common/uidSet.js";
 import { elsewhere } from "../../../testkit/elsewhere.js";
 import { makeMail } from "../../../testkit/mail.js";
 import { startSimulator } from "../../../testkit/simulators/index.js";
@@ -83,7 +84,10 @@ it("gets past a message over which the server hangs up, however many replies are
       return new Promise(session.client.end);
     });
     const { messages } = await mailbox.sync({ limit: count });
-    assert.deepEqual([messages.length, messages.some(({ uid }) => uid === badUid)], [count - 1, false]);
+    assert.deepEqual(
+      messages.map(({ uid }) => uid),
+      unpackUids(`1:${badUid - 1},${badUid + 1}:${count}`),
+    );
   }
 });
 

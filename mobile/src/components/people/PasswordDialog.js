@@ -1,10 +1,9 @@
-import { LockKeyhole } from "lucide-react-native";
 import { FormProvider, useForm } from "react-hook-form";
 import { ScrollView, Text } from "react-native";
 import { t } from "../../i18n";
 import { useSaveAccountMutation } from "../../redux/endpoints/accountEndpoints";
 import tokens from "../../theme/tokens.json";
-import { passwordRules } from "../../utils/fieldRules";
+import { passwordField } from "../account/fieldKinds";
 import AppDialog from "../AppDialog";
 import ErrorNotice from "../ErrorNotice";
 import FormField from "../FormField";
@@ -40,11 +39,8 @@ const PasswordDialog = ({ account, onClose }) => {
         <FormProvider {...form}>
           <FormField
             name="password"
-            label={t("field.password")}
-            icon={LockKeyhole}
-            rules={passwordRules(true)}
+            {...passwordField(false)}
             outlineColor={tokens.quiet}
-            secret
             autoFocus
             autoComplete="current-password"
             enterKeyHint="go"

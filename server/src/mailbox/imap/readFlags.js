@@ -1,4 +1,4 @@
-import { blamesMessage } from "./errors.js";
+import { messageFailure } from "./fetchEach.js";
 import { fetchRows } from "./fetchRows.js";
 import { openFolder } from "./openFolder.js";
 import { incompleteAnswer, searchUids } from "./search.js";
@@ -43,10 +43,9 @@ const scanFlags = async (client) => {
 const look = async (client, total, isFirst) => {
   if (client.messageLimit) return scanFlags(client);
   if (!isFirst || total > SMALL_FOLDER) return searchFlags(client, total);
-  return scanFlags(client).catch((error) => {
-    if (!blamesMessage(error, client)) throw error;
-    return { count: -1 };
-  });
+  let found = { count: -1 };
+  await messageFailure(client, async () => (found = await scanFlags(client)));
+  return found;
 };
 
 const NO_MAIL = { all: [], unread: [], starred: [] };

@@ -1,8 +1,8 @@
 import { Parser } from "htmlparser2";
 import libmime from "libmime";
 import { LIMITS } from "../../../../common/limits.js";
-import { isHtml } from "./structure.js";
-import { decodeText, oneLine, wholeCharacters } from "./text.js";
+import { decodePartText, isHtml } from "./structure.js";
+import { oneLine } from "./text.js";
 import { decodeTransfer } from "./transferEncoding.js";
 
 const HIDDEN_TAGS = new Set(["style", "script", "title", "template", "xml", "svg"]);
@@ -13,9 +13,9 @@ const PLENTY = 2 * LIMITS.snippetLength;
 /** The text of a part, from all its bytes or the first of them. */
 export const partText = (part, encoded, isWhole) => {
   const bytes = decodeTransfer(encoded, part.encoding);
-  if (isWhole) return decodeText(bytes, part.charset, isHtml(part));
+  if (isWhole) return decodePartText(part, bytes, false);
   // The ends may be what is left of a cut escape, or of a character in another multi-byte charset.
-  return decodeText(wholeCharacters(bytes.subarray(0, -2)), part.charset, isHtml(part)).slice(0, -2);
+  return decodePartText(part, bytes.subarray(0, -2), true).slice(0, -2);
 };
 
 const isQuote = (line = "") => line.startsWith(">");

@@ -1,6 +1,6 @@
 import libmime from "libmime";
 import { LIMITS } from "../../../../common/limits.js";
-import { oneLine } from "./text.js";
+import { decodeText, oneLine, wholeCharacters } from "./text.js";
 import { decodedSize } from "./transferEncoding.js";
 
 const FILE_NAME_LENGTH = 255;
@@ -43,6 +43,11 @@ const fallbackName = (node, part) => {
 };
 
 export const isHtml = (part) => part.mimeType === "text/html";
+
+/** A part's text from its bytes, which have had their transfer encoding removed. */
+export const decodePartText = (part, bytes, isCut) =>
+  decodeText(isCut ? wholeCharacters(bytes) : bytes, part.charset, isHtml(part));
+
 const NO_BODY = { texts: [], htmls: [] };
 
 /**

@@ -1,6 +1,5 @@
 import libmime from "libmime";
-import { isHtml } from "../../mailbox/parse/structure.js";
-import { decodeText, wholeCharacters } from "../../mailbox/parse/text.js";
+import { decodePartText, isHtml } from "../../mailbox/parse/structure.js";
 import { cidImages } from "./cidImages.js";
 import { downloadParts } from "./downloadParts.js";
 import { plainTextOf, sanitisedHtmlOf } from "./html.js";
@@ -14,10 +13,7 @@ const NOTES = {
 const NO_HTML = { html: null, htmlWithImages: null, hasOwnColours: false };
 
 const decodePart = (part, { bytes, cut }) => {
-  const text = decodeText(cut ? wholeCharacters(bytes) : bytes, part.charset, isHtml(part)).replace(
-    /\r\n?/g,
-    "\n",
-  );
+  const text = decodePartText(part, bytes, cut).replace(/\r\n?/g, "\n");
   return part.flowed ? libmime.decodeFlowed(text, part.delSp) : text;
 };
 
