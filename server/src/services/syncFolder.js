@@ -1,17 +1,16 @@
 import { LIMITS } from "../../../common/limits.js";
 import { parseDate } from "../mailbox/parse/date.js";
+import { flagStates } from "../mailbox/parse/flagStates.js";
 import { createHeaderParser } from "../mailbox/parse/headers.js";
 import { declaredCharset } from "../mailbox/parse/structure.js";
 import { needsCharset } from "../mailbox/parse/text.js";
 import { compareState, readState } from "./syncWindows.js";
 
-const FLAG_FIELDS = Object.entries({ read: "\\Seen", starred: "\\Flagged", deleted: "\\Deleted" });
-
 const toMessage = ({ uid, internalDate = "", serverId, flags }, message, withFlags) => {
   message.uid = uid;
   message.arrivedAt = parseDate(internalDate.trim()) ?? message.sentAt ?? 0;
   if (serverId && !message.messageId) message.serverId = serverId;
-  if (withFlags) for (const [field, flag] of FLAG_FIELDS) if (flags?.has(flag)) message[field] = true;
+  if (withFlags) Object.assign(message, flagStates(flags));
   return message;
 };
 

@@ -92,9 +92,16 @@ it("gets past a message over which the server hangs up, however many replies are
 });
 
 it("takes flags in any letter case", async () => {
-  await elsewhere(user, "INBOX", (client) => client.messageFlagsAdd("2:20", ["\\Seen"]));
-  on(/FETCH/, async (next) => mapLines(await next(), (line) => line.replace("Seen", "SEEN")));
-  assert.equal((await state()).windows[0].unread, "1");
+  await elsewhere(user, "INBOX", (client) => client.messageFlagsAdd("2:20", ["\\Seen", "\\Flagged"]));
+  const recase = (line) => line.replace("Seen", "SEEN").replace("Flagged", "flagged");
+  on(/FETCH/, async (next) => mapLines(await next(), recase));
+  const [{ unread, starred }] = (await state()).windows;
+  assert.deepEqual([unread, starred], ["1", "2:20"]);
+  const { messages } = await box.sync();
+  assert.deepEqual(
+    messages.filter((message) => message.read && message.starred).map(({ uid }) => uid),
+    allBut(1),
+  );
 });
 
 it("fails when no message at all can be fetched", async () => {

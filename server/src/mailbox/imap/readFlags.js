@@ -1,3 +1,4 @@
+import { flagStates } from "../parse/flagStates.js";
 import { messageFailure } from "./fetchEach.js";
 import { fetchRows } from "./fetchRows.js";
 import { openFolder } from "./openFolder.js";
@@ -16,26 +17,19 @@ const searchFlags = async (client, total) => {
 
 /** One command in place of three: quicker for a small folder, and under Yahoo's MESSAGELIMIT, which pages each. */
 const scanFlags = async (client) => {
-  const flagsByUid = new Map();
-  const keep = ({ uid, flags }) =>
-    uid &&
-    flags &&
-    flagsByUid.set(
-      uid,
-      [...flags].map((flag) => flag.toLowerCase()),
-    );
+  const statesByUid = new Map();
+  const keep = ({ uid, flags }) => uid && flags && statesByUid.set(uid, flagStates(flags));
   // imapflow's own fetch costs more, but it pages.
   if (client.messageLimit)
     for await (const row of client.fetch("1:*", { flags: true }, { uid: true })) keep(row);
   else await fetchRows(client, { set: "1:*" }, { names: ["FLAGS"], needs: "flags" }, keep);
-  const uids = [...flagsByUid.keys()].sort((a, b) => a - b);
-  const where = (flag, isSet) => uids.filter((uid) => flagsByUid.get(uid).includes(flag) === isSet);
-  const count = uids.length;
+  const uids = [...statesByUid.keys()].sort((a, b) => a - b);
+  const where = (test) => uids.filter((uid) => test(statesByUid.get(uid)));
   return {
-    all: where("\\deleted", false),
-    unread: where("\\seen", false),
-    starred: where("\\flagged", true),
-    count,
+    all: where(({ deleted }) => !deleted),
+    unread: where(({ read }) => !read),
+    starred: where(({ starred }) => starred),
+    count: uids.length,
   };
 };
 
