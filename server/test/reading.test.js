@@ -1,11 +1,13 @@
 import assert from "node:assert/strict";
 import { randomBytes } from "node:crypto";
+import { Readable } from "node:stream";
 import { test } from "node:test";
 import sharp from "sharp";
 import { LIMITS } from "../../common/limits.js";
 import { startTestBackend } from "../../testkit/backend.js";
 import { startDovecot } from "../../testkit/dovecot.js";
 import { makeMail, samplePdf, samplePng } from "../../testkit/mail.js";
+import { makeThumbnail } from "../src/services/content/thumbnail.js";
 import { deliverTo, signIn } from "./support/api.js";
 import { started } from "./support/servers.js";
 
@@ -120,4 +122,9 @@ test("there is no thumbnail of SVG, a PDF, a broken image or too many pixels", a
   for (const content of [svg, await samplePdf(), png.subarray(0, 40), huge]) {
     assert.equal((await fileAt("thumbnails", content, "image/png")).body.error.code, "no_thumbnail");
   }
+});
+
+test("a thumbnail that nobody waits for any more is not made", async () => {
+  const mailbox = { openPart: () => Readable.from([png]) };
+  await assert.rejects(makeThumbnail(mailbox, { signal: AbortSignal.abort() }), { name: "AbortError" });
 });
