@@ -18,6 +18,9 @@ const TextFile = ({ uri, label, onError }) => {
     nextPage().then((page) => setPages((shown) => [...shown, page]), onError);
   }, [nextPage, wanted, onError]);
 
+  // A list that mounts empty can miss a quick scroll to its end, and would never read on.
+  if (pages.length === 0) return <Spinner />;
+
   return (
     <FlatList
       aria-label={label}
